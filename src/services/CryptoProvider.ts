@@ -1,14 +1,19 @@
-/** The cryptography of backup format 1. Binary values are padded base64. */
+/** The scrypt parameters of backup format 1. */
+export const SCRYPT_PARAMETERS = { N: 2 ** 15, r: 8, p: 1 } as const;
+export const KEY_BYTE_COUNT = 32;
+export const TAG_BYTE_COUNT = 16;
+
+/**
+ * The cryptography of backup format 1. Binary values are padded base64. No call
+ * blocks the UI, whatever the size of its input.
+ */
 export interface CryptoProvider {
   generateRandomBytes(byteCount: number): string;
-  /** scrypt (N = 2^15, r = 8, p = 1, 32 bytes) of the UTF-8 `passphrase`. */
+  /** scrypt of the UTF-8 `passphrase`. */
   deriveKey(passphrase: string, salt: string): Promise<string>;
-  /**
-   * AES-256-GCM of the concatenated UTF-8 chunks, followed by the 16-byte tag.
-   * The caller can yield to the UI between chunks.
-   */
+  /** AES-256-GCM of the concatenated UTF-8 chunks, followed by the tag. */
   encrypt(
-    plaintextChunks: AsyncIterable<string>,
+    plaintextChunks: readonly string[],
     key: string,
     nonce: string,
   ): Promise<string>;
