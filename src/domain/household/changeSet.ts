@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
-import type { HouseholdTables } from './household';
+import { TABLE_NAMES, type HouseholdTables } from './household';
 
 /**
  * The rows that one user action writes. A saved row is inserted, or replaces
@@ -38,4 +38,16 @@ export function mergeChangeSets(changeSets: readonly ChangeSet[]): ChangeSet {
     saved: concatTables(changeSets.map(changes => changes.saved)),
     deleted: concatTables(changeSets.map(changes => changes.deleted)),
   };
+}
+
+export function isChangeSetEmpty({ saved, deleted }: ChangeSet): boolean {
+  return TABLE_NAMES.every(
+    name => !saved?.[name]?.length && !deleted?.[name]?.length,
+  );
+}
+
+export function deletesPersonAccountOrHolding({ deleted }: ChangeSet): boolean {
+  return [deleted?.people, deleted?.accounts, deleted?.holdings].some(
+    rows => rows?.length,
+  );
 }

@@ -22,3 +22,20 @@ export interface Settings {
   /** The timestamp of the oldest unsent change. */
   unsentSince: string | null;
 }
+
+/** Returns the settings to store with a change to what a backup holds. */
+export function advanceRevision(
+  settings: Settings,
+  now: string,
+  isDestructive: boolean,
+): Settings {
+  const revision = settings.revision + 1;
+  return {
+    ...settings,
+    revision,
+    destructiveRevision: isDestructive
+      ? revision
+      : settings.destructiveRevision,
+    unsentSince: settings.unsentSince ?? now,
+  };
+}

@@ -1,0 +1,16 @@
+import { combineReducers } from '@reduxjs/toolkit';
+import { householdReducer } from './household/householdSlice';
+import { lockReducer } from './lock/lockSlice';
+import { preferencesReducer } from './preferences/preferencesSlice';
+import { sessionReducer } from './session/sessionSlice';
+import { settingsReducer } from './settings/settingsSlice';
+import { toastReducer } from './toast/toastSlice';
+
+export const rootReducer = combineReducers({
+  household: householdReducer,
+  lock: lockReducer,
+  preferences: preferencesReducer,
+  session: sessionReducer,
+  settings: settingsReducer,
+  toast: toastReducer,
+});
