@@ -1,0 +1,86 @@
+import type { CashFlow, Valuation } from '../household/entities';
+import { getHistory, type Household } from '../household/household';
+import { toCents } from '../numbers/money';
+import { checkAmounts } from './checkAmounts';
+import { ESTIMATED_NOTE } from './earlierHistory';
+import { findRecordedTrade } from './recordedTrade';
+import { findValuationBefore, getCashFlowsOn, sumCashFlows } from './records';
+import { checkHoldingOpen, type EditResult } from './refusal';
+import {
+  getLaterUnitsQuestion,
+  getUnitChange,
+  updateLaterUnits,
+  type LaterUnitsQuestion,
+} from './unitChange';
+
+export interface ValuationDeletionInput {
+  readonly valuation: Valuation;
+  /** Default: `suggestsDeletingCashFlows`. */
+  readonly deletesCashFlows?: boolean;
+  /** Default: the question's suggested answer, or false without one. */
+  readonly updatesLaterUnits?: boolean;
+}
+
+export interface ValuationDeletionFacts {
+  /** The cash flows of the same date, without the initial contribution. */
+  readonly cashFlows: readonly CashFlow[];
+  /** True when those cash flows are what changed the units or the value. */
+  readonly suggestsDeletingCashFlows: boolean;
+  readonly laterUnitsQuestion: LaterUnitsQuestion | null;
+}
+
+export function getValuationDeletionFacts(
+  household: Household,
+  valuation: Valuation,
+): ValuationDeletionFacts {
+  const history = getHistory(household, valuation.holdingId);
+  const previous = findValuationBefore(history, valuation.date);
+  const cashFlows = getCashFlowsOn(history, valuation.date);
+  const valueChange =
+    toCents(valuation.value) - toCents(previous?.value ?? '0');
+  const isEstimated = cashFlows.some(({ note }) => note === ESTIMATED_NOTE);
+  return {
+    cashFlows,
+    suggestsDeletingCashFlows:
+      !isEstimated &&
+      (findRecordedTrade(history, valuation) !== null ||
+        sumCashFlows(cashFlows) === valueChange),
+    laterUnitsQuestion: getLaterUnitsQuestion(
+      history,
+      valuation.date,
+      getUnitChange(valuation.units, previous?.units),
+    ),
+  };
+}
+
+export function planValuationDeletion(
+  household: Household,
+  { valuation, deletesCashFlows, updatesLaterUnits }: ValuationDeletionInput,
+): EditResult {
+  const refusal = checkHoldingOpen(household, valuation.holdingId);
+  if (refusal) {
+    return refusal;
+  }
+  // Imported history without units cannot replace the last unit count.
+  const hasReplacement = getHistory(
+    household,
+    valuation.holdingId,
+  ).valuations.some(
+    ({ id, units }) =>
+      id !== valuation.id && (units !== null || valuation.units === null),
+  );
+  if (!hasReplacement) {
+    return { reason: 'lastValuation' };
+  }
+  const facts = getValuationDeletionFacts(household, valuation);
+  const includesCashFlows = deletesCashFlows ?? facts.suggestsDeletingCashFlows;
+  return checkAmounts({
+    saved: {
+      valuations: updateLaterUnits(facts.laterUnitsQuestion, updatesLaterUnits),
+    },
+    deleted: {
+      valuations: [valuation],
+      cashFlows: includesCashFlows ? facts.cashFlows : [],
+    },
+  });
+}

@@ -1,0 +1,31 @@
+import type { CashFlow, Valuation } from '../household/entities';
+import type { HoldingHistory } from '../household/household';
+import { toCents } from '../numbers/money';
+import { ESTIMATED_NOTE } from './earlierHistory';
+import { findValuationBefore, getCashFlowsOn } from './records';
+import { getUnitChange, type UnitChange } from './unitChange';
+
+export interface RecordedTrade {
+  readonly change: UnitChange;
+  readonly cashFlows: readonly CashFlow[];
+}
+
+/**
+ * Returns the unit change of `valuation` with the cash flows that paid for it:
+ * those of its date and direction. Returns null when either is missing.
+ */
+export function findRecordedTrade(
+  history: HoldingHistory,
+  valuation: Valuation,
+): RecordedTrade | null {
+  const previous = findValuationBefore(history, valuation.date);
+  const change = getUnitChange(previous?.units, valuation.units);
+  if (!change) {
+    return null;
+  }
+  const cashFlows = getCashFlowsOn(history, valuation.date).filter(
+    ({ amount, note }) =>
+      note !== ESTIMATED_NOTE && toCents(amount) > 0n === change.isIncrease,
+  );
+  return cashFlows.length > 0 ? { change, cashFlows } : null;
+}

@@ -1,0 +1,106 @@
+import type { CalendarDate } from '../dates/calendarDate';
+import type { Valuation } from '../household/entities';
+import type { HoldingHistory } from '../household/household';
+import {
+  ExactDecimal,
+  multiplyUnitsByPrice,
+  type Cents,
+  type DecimalString,
+} from '../numbers/money';
+import { createMeasurement, getValuationsAfter } from './records';
+
+export interface UnitChange {
+  readonly oldUnits: DecimalString;
+  readonly newUnits: DecimalString;
+  /** The size of the change, above 0. */
+  readonly unitCount: DecimalString;
+  readonly isIncrease: boolean;
+}
+
+/** The question whether valuations after a unit change need it too. */
+export interface LaterUnitsQuestion {
+  readonly change: UnitChange;
+  readonly valuations: readonly Valuation[];
+  /** Null when the next valuation has neither the old nor the new count. */
+  readonly suggestedAnswer: boolean | null;
+}
+
+/** Returns null when the counts are equal or either is unknown. */
+export function getUnitChange(
+  oldUnits: DecimalString | null | undefined,
+  newUnits: DecimalString | null | undefined,
+): UnitChange | null {
+  if (!oldUnits || !newUnits) {
+    return null;
+  }
+  const difference = new ExactDecimal(newUnits).minus(oldUnits);
+  if (difference.isZero()) {
+    return null;
+  }
+  return {
+    oldUnits,
+    newUnits,
+    unitCount: difference.abs().toFixed(),
+    isIncrease: difference.isPositive(),
+  };
+}
+
+export function applyUnitChange(
+  units: DecimalString,
+  { unitCount, isIncrease }: Pick<UnitChange, 'unitCount' | 'isIncrease'>,
+): DecimalString {
+  const count = new ExactDecimal(units);
+  return (
+    isIncrease ? count.plus(unitCount) : count.minus(unitCount)
+  ).toFixed();
+}
+
+/**
+ * Returns difference × price, negative for a sale. Both values are rounded
+ * before the subtraction, so that rounding never shows as gain.
+ */
+export function calculateTradeAmount(
+  { oldUnits, newUnits }: UnitChange,
+  price: DecimalString,
+): Cents {
+  return (
+    multiplyUnitsByPrice(newUnits, price) -
+    multiplyUnitsByPrice(oldUnits, price)
+  );
+}
+
+export function getLaterUnitsQuestion(
+  history: HoldingHistory,
+  date: CalendarDate,
+  change: UnitChange | null,
+): LaterUnitsQuestion | null {
+  const valuations = getValuationsAfter(history, date).filter(
+    ({ units }) => units !== null,
+  );
+  const [next] = valuations;
+  if (!change || !next) {
+    return null;
+  }
+  if (!getUnitChange(next.units, change.oldUnits)) {
+    return { change, valuations, suggestedAnswer: true };
+  }
+  const hasNewCount = !getUnitChange(next.units, change.newUnits);
+  return { change, valuations, suggestedAnswer: hasNewCount ? false : null };
+}
+
+/** Returns the later valuations to save. No `answer` means the suggested one. */
+export function updateLaterUnits(
+  question: LaterUnitsQuestion | null,
+  answer: boolean | undefined,
+): Valuation[] {
+  if (!question || !(answer ?? question.suggestedAnswer)) {
+    return [];
+  }
+  return question.valuations.map(valuation => ({
+    ...valuation,
+    ...createMeasurement(
+      valuation.price ?? '0',
+      applyUnitChange(valuation.units ?? '0', question.change),
+    ),
+  }));
+}
