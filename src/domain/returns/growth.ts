@@ -1,0 +1,91 @@
+import {
+  createCalendarDate,
+  getYear,
+  type CalendarDate,
+} from '../dates/calendarDate';
+import {
+  filterInvestments,
+  type HoldingFigures,
+} from '../figures/holdingFigures';
+import { calculateSummary, findFirstValuationDate } from '../figures/summary';
+import { sumCents, type Cents } from '../numbers/money';
+import { calculateAnnualRate } from './annualRate';
+import { getPeriod, type Period } from './period';
+import { calculateInvestmentChange } from './periodBreakdown';
+
+export interface YearGrowth {
+  readonly year: number;
+  readonly periodGain: Cents;
+  /** Null unless money was invested for the whole year. */
+  readonly annualRate: number | null;
+}
+
+export interface HoldingGrowth {
+  readonly investment: HoldingFigures;
+  readonly periodGain: Cents;
+}
+
+function calculatePeriodGain(
+  investments: readonly HoldingFigures[],
+  period: Period,
+): Cents {
+  return sumCents(
+    investments.map(row => calculateInvestmentChange(row, period).periodGain),
+  );
+}
+
+/** Lists the years from the first investment's, latest first. */
+export function listGrowthByYear(
+  holdings: readonly HoldingFigures[],
+  today: CalendarDate,
+): readonly YearGrowth[] {
+  const investments = filterInvestments(holdings);
+  const firstDate = findFirstValuationDate(investments);
+  const currentYear = getYear(today);
+  const yearCount = firstDate ? currentYear - getYear(firstDate) + 1 : 0;
+  return Array.from({ length: yearCount }, (_, index) => {
+    const year = currentYear - index;
+    const period = {
+      start: createCalendarDate(year - 1, 12, 31),
+      end: year === currentYear ? today : createCalendarDate(year, 12, 31),
+    };
+    return {
+      year,
+      periodGain: calculatePeriodGain(investments, period),
+      annualRate: calculateAnnualRate(investments, period),
+    };
+  });
+}
+
+/** Lists the investments held during `period`, highest growth first. */
+export function listGrowthByHolding(
+  holdings: readonly HoldingFigures[],
+  period: Period,
+): readonly HoldingGrowth[] {
+  return filterInvestments(holdings)
+    .filter(
+      ({ holding, latestValuation }) =>
+        latestValuation &&
+        (!holding.archived || latestValuation.date > period.start),
+    )
+    .map(investment => ({
+      investment,
+      periodGain: calculatePeriodGain([investment], period),
+    }))
+    .sort((first, second) => Number(second.periodGain - first.periodGain));
+}
+
+/**
+ * Returns the gain that investments already had at their first valuation: the
+ * difference between gain and all-time growth.
+ */
+export function calculateOpeningGain(
+  holdings: readonly HoldingFigures[],
+  today: CalendarDate,
+): Cents {
+  const investments = filterInvestments(holdings);
+  return (
+    calculateSummary(investments).gain -
+    calculatePeriodGain(investments, getPeriod(investments, 'All', today))
+  );
+}
