@@ -12,6 +12,7 @@ import {
 } from '../household/household';
 import { toCents, type Cents, type DecimalString } from '../numbers/money';
 import { checkAmounts } from './checkAmounts';
+import { checkDateChange } from './checkDateChange';
 import {
   buildCashFlows,
   createMeasurement,
@@ -20,7 +21,7 @@ import {
   replaceCashFlows,
   sumCashFlows,
 } from './records';
-import { checkRecordDate, type EditResult, type Refusal } from './refusal';
+import { checkRecordDate, type EditResult } from './refusal';
 import { findRecordedTrade } from './recordedTrade';
 import {
   calculateTradeAmount,
@@ -112,31 +113,6 @@ export function getValuationEditFacts(
     ),
     correctableContribution: isCorrectable ? initialContribution : undefined,
   };
-}
-
-/**
- * A valuation may move past others, unless that changes which one is first or
- * the order of the unit counts: cash flows depend on both.
- */
-function checkDateChange(
-  { valuations }: HoldingHistory,
-  valuation: Valuation,
-  edited: Valuation,
-): Refusal | null {
-  const others = valuations.filter(({ id }) => id !== valuation.id);
-  if (others.some(({ date }) => date === edited.date)) {
-    return { reason: 'duplicateDate', date: edited.date };
-  }
-  const obstacle = others.find(
-    (other, index) =>
-      other.date < valuation.date !== other.date < edited.date &&
-      (index === 0 ||
-        getUnitChange(other.units, valuation.units) ||
-        getUnitChange(other.units, edited.units)),
-  );
-  return obstacle
-    ? { reason: 'reorderedValuation', date: obstacle.date }
-    : null;
 }
 
 /** An initial contribution on the first valuation's date moves with it. */

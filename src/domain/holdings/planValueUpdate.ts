@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../dates/calendarDate';
+import { findRowAsOf } from '../figures/datedRows';
 import { mergeChangeSets, type EditContext } from '../household/changeSet';
 import type { Valuation } from '../household/entities';
 import { getById, getHistory, type Household } from '../household/household';
@@ -13,7 +14,6 @@ import {
   buildCashFlows,
   buildValuation,
   createMeasurement,
-  findValuationBefore,
   findValuationOn,
 } from './records';
 import { checkRecordDate, type EditResult } from './refusal';
@@ -64,14 +64,12 @@ export function getValueUpdateFacts(
 ): ValueUpdateFacts {
   const { holdingId, date, units } = input;
   const history = getHistory(household, holdingId);
-  const replacedValuation = findValuationOn(history, date);
-  const currentValuation =
-    replacedValuation ?? findValuationBefore(history, date);
+  const currentValuation = findRowAsOf(history.valuations, date);
   const firstUnits = history.valuations.find(row => row.units !== null)?.units;
   const trade = getUnitChange(currentValuation?.units, units);
   return {
     currentValuation,
-    replacedValuation,
+    replacedValuation: findValuationOn(history, date),
     heldUnits:
       getById(household.holdings, holdingId).mode === 'units'
         ? (currentValuation?.units ?? firstUnits ?? '0')

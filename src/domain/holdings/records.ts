@@ -1,4 +1,5 @@
-import type { CalendarDate } from '../dates/calendarDate';
+import { addDays, type CalendarDate } from '../dates/calendarDate';
+import { countRowsThrough, findRowAsOf } from '../figures/datedRows';
 import type { EditContext } from '../household/changeSet';
 import type { CashFlow, Valuation } from '../household/entities';
 import type { HoldingHistory } from '../household/household';
@@ -36,14 +37,14 @@ export function findValuationBefore(
   { valuations }: HoldingHistory,
   date: CalendarDate,
 ): Valuation | undefined {
-  return valuations.filter(valuation => valuation.date < date).at(-1);
+  return findRowAsOf(valuations, addDays(date, -1));
 }
 
 export function getValuationsAfter(
   { valuations }: HoldingHistory,
   date: CalendarDate,
 ): Valuation[] {
-  return valuations.filter(valuation => valuation.date > date);
+  return valuations.slice(countRowsThrough(valuations, date));
 }
 
 export function findInitialContribution({
