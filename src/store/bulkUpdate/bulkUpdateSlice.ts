@@ -35,7 +35,7 @@ const initialState: BulkUpdateState = {
   isSaveRefused: false,
 };
 
-export const bulkUpdateSlice = createSlice({
+const bulkUpdateSlice = createSlice({
   name: 'bulkUpdate',
   initialState,
   reducers: {
@@ -80,3 +80,5 @@ export const {
   saveRefused,
   bulkUpdateClosed,
 } = bulkUpdateSlice.actions;
+
+export const bulkUpdateReducer = bulkUpdateSlice.reducer;
