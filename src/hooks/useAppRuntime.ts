@@ -1,4 +1,5 @@
 import { useEffect } from 'react';
+import { watchBackup } from '../store/backup/watchBackup';
 import { watchBackgroundTime } from '../store/lock/lockThunks';
 import { closeApp, launchApp } from '../store/session/loadApp';
 import { watchToday } from '../store/session/refreshToday';
@@ -12,6 +13,7 @@ export function useAppRuntime(): void {
     const stopFunctions = [
       dispatch(watchToday()),
       dispatch(watchBackgroundTime()),
+      dispatch(watchBackup()),
     ];
     void dispatch(launchApp());
     return () => {

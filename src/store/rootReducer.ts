@@ -1,4 +1,5 @@
 import { combineReducers } from '@reduxjs/toolkit';
+import { backupReducer } from './backup/backupSlice';
 import { householdReducer } from './household/householdSlice';
 import { lockReducer } from './lock/lockSlice';
 import { preferencesReducer } from './preferences/preferencesSlice';
@@ -7,6 +8,7 @@ import { settingsReducer } from './settings/settingsSlice';
 import { toastReducer } from './toast/toastSlice';
 
 export const rootReducer = combineReducers({
+  backup: backupReducer,
   household: householdReducer,
   lock: lockReducer,
   preferences: preferencesReducer,

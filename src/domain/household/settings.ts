@@ -8,7 +8,10 @@ export interface Settings {
   lastBackupAt: string | null;
   lastBackupBytes: number | null;
   driveFileId: string | null;
-  /** Base64. */
+  /**
+   * Base64. Disconnect clears it and a revoked grant does not, so that backup
+   * can resume with the same key.
+   */
   kdfSalt: string | null;
   /** Incremented by every transaction that changes what a backup holds. */
   revision: number;

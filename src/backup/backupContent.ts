@@ -1,0 +1,32 @@
+import {
+  TABLE_NAMES,
+  type HouseholdTables,
+  type TableName,
+} from '../domain/household/household';
+
+export const BACKUP_SCHEMA_VERSION = 1;
+
+/** What a backup holds. Every other setting belongs to the device. */
+export interface BackupContent {
+  readonly baseCurrency: string;
+  readonly tables: HouseholdTables;
+}
+
+/** Receives the completed fraction, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
+/** Returns a function to call with the number of rows just processed. */
+export function createRowCounter(
+  tables: Readonly<Record<TableName, readonly unknown[]>>,
+  onProgress: ProgressListener,
+): (rowCount: number) => void {
+  const totalCount = TABLE_NAMES.reduce(
+    (count, name) => count + tables[name].length,
+    0,
+  );
+  let processedCount = 0;
+  return rowCount => {
+    processedCount += rowCount;
+    onProgress(processedCount / totalCount);
+  };
+}

@@ -1,0 +1,98 @@
+import type {
+  BackupContent,
+  ProgressListener,
+} from '../../backup/backupContent';
+import { serializeBackupContent } from '../../backup/serializeBackupContent';
+import {
+  buildStagingDatabase,
+  copyFromStagingDatabase,
+  deleteStagingDatabase,
+  promoteStagingDatabase,
+} from '../../database/stagingDatabase';
+import { writeUndoCopy } from '../../database/undoCopyRepository';
+import { buildHousehold } from '../../domain/household/applyChangeSet';
+import { TABLE_NAMES } from '../../domain/household/household';
+import {
+  advanceRevision,
+  type Settings,
+} from '../../domain/household/settings';
+import { householdLoaded } from '../household/householdSlice';
+import { selectLoadStatus, selectSettings } from '../selectors';
+import type { AppThunk, RootState } from '../types';
+import { getBackupContent } from './backupSelectors';
+import { discardUndoCopy, refreshUndoCopies } from './undoCopies';
+
+/** The share of the progress that writing the staging database takes. */
+const STAGING_FRACTION = 0.7;
+
+function createRestoredSettings(
+  state: RootState,
+  { baseCurrency }: BackupContent,
+  now: string,
+): Settings {
+  const settings = selectSettings(state);
+  const startedAt = settings.startedAt ?? now;
+  return advanceRevision({ ...settings, baseCurrency, startedAt }, now, true);
+}
+
+/** Keeps an undo copy, then swaps the rows in one transaction. */
+function replaceMainData(
+  content: BackupContent,
+  stagingPath: string,
+  now: string,
+  onProgress: ProgressListener,
+): AppThunk {
+  return async (dispatch, getState, { database, services }) => {
+    const household = buildHousehold(content.tables);
+    try {
+      await database.run(async connection => {
+        const replaced = getBackupContent(getState());
+        if (TABLE_NAMES.some(name => replaced.tables[name].length > 0)) {
+          const chunks = await serializeBackupContent(replaced, onProgress);
+          await writeUndoCopy(services.databases, now, chunks);
+        }
+        const settings = createRestoredSettings(getState(), content, now);
+        await copyFromStagingDatabase(connection, stagingPath, settings);
+        dispatch(householdLoaded({ household, settings }));
+      });
+    } catch (error) {
+      await dispatch(discardUndoCopy(now));
+      throw error;
+    }
+  };
+}
+
+/** Replaces the household with `content`, or rejects and changes nothing. */
+export function restoreBackup(
+  content: BackupContent,
+  onProgress: ProgressListener,
+): AppThunk {
+  return async (dispatch, getState, { database, services }) => {
+    const now = services.clock.getNow().toISOString();
+    const loadStatus = selectLoadStatus(getState());
+    const settings = createRestoredSettings(getState(), content, now);
+    try {
+      const stagingPath = await buildStagingDatabase(
+        services.databases,
+        content.tables,
+        settings,
+        fraction => onProgress(fraction * STAGING_FRACTION),
+      );
+      if (loadStatus === 'unreadable' || loadStatus === 'newerSchema') {
+        await database.close(() => promoteStagingDatabase(services.databases));
+        const household = buildHousehold(content.tables);
+        dispatch(householdLoaded({ household, settings }));
+      } else {
+        await dispatch(
+          replaceMainData(content, stagingPath, now, fraction =>
+            onProgress(STAGING_FRACTION + fraction * (1 - STAGING_FRACTION)),
+          ),
+        );
+      }
+    } finally {
+      // A file that remains is deleted at the next launch.
+      await deleteStagingDatabase(services.databases).catch(() => undefined);
+    }
+    await dispatch(refreshUndoCopies());
+  };
+}
