@@ -1,0 +1,12 @@
+export const GoogleSignin = {
+  clearCachedAccessToken: jest.fn(),
+  configure: jest.fn(),
+  getTokens: jest.fn(),
+  hasPlayServices: jest.fn(),
+  hasPreviousSignIn: jest.fn(),
+  signIn: jest.fn(),
+  signInSilently: jest.fn(),
+  signOut: jest.fn(),
+};
+
+export const isErrorWithCode = error => 'code' in error;
