@@ -49,11 +49,11 @@ function sumAmountsByDay(cashFlows: readonly DatedAmount[]): DailyAmounts {
 function calculateScaledNpv(amounts: DailyAmounts, x: number): number {
   const baseDayNumber = x > 0 ? amounts.firstDayNumber : amounts.lastDayNumber;
   const dailyX = x / DAYS_PER_YEAR;
-  return amounts.entries.reduce(
-    (sum, { dayNumber, amount }) =>
-      sum + amount * Math.exp(dailyX * (baseDayNumber - dayNumber)),
-    0,
-  );
+  let sum = 0;
+  for (const { dayNumber, amount } of amounts.entries) {
+    sum += amount * Math.exp(dailyX * (baseDayNumber - dayNumber));
+  }
+  return sum;
 }
 
 /** Returns the first root on the way from `origin` to `limitRate`. */

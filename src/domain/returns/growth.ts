@@ -9,15 +9,14 @@ import {
 } from '../figures/holdingFigures';
 import { calculateSummary, findFirstValuationDate } from '../figures/summary';
 import { sumCents, type Cents } from '../numbers/money';
-import { calculateAnnualRate } from './annualRate';
 import { getPeriod, type Period } from './period';
 import { calculateInvestmentChange } from './periodBreakdown';
 
 export interface YearGrowth {
   readonly year: number;
+  /** Ends today for the current year. */
+  readonly period: Period;
   readonly periodGain: Cents;
-  /** Null unless money was invested for the whole year. */
-  readonly annualRate: number | null;
 }
 
 export interface HoldingGrowth {
@@ -51,8 +50,8 @@ export function listGrowthByYear(
     };
     return {
       year,
+      period,
       periodGain: calculatePeriodGain(investments, period),
-      annualRate: calculateAnnualRate(investments, period),
     };
   });
 }
