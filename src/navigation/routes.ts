@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 /** A missing `viewId` means Everything. An editor without an id creates a row. */
 export type RouteParams = {
   FirstRun: undefined;
+  OpenFailure: undefined;
   Dashboard: { viewId?: string } | undefined;
   Returns: { viewId?: string };
   UpdateValues: { viewId?: string; accountId?: string };

@@ -53,4 +53,6 @@ export interface Services {
   readonly lifecycle: AppLifecycle;
   readonly network: NetworkMonitor;
   readonly region: RegionSettings;
+  /** Makes the system's dialogs and keyboard follow the chosen appearance. */
+  readonly setAppearance: (appearance: 'system' | 'light' | 'dark') => void;
 }

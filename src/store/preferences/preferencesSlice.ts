@@ -1,5 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import { z } from 'zod';
+import { TIME_RANGES } from '../../domain/figures/timeRange';
 
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 
@@ -8,7 +9,7 @@ export const preferencesSchema = z.object({
   appearance: z.enum(APPEARANCES).catch('system'),
   areAmountsHidden: z.boolean().catch(false),
   /** Shared by the charts and Returns. */
-  period: z.enum(['6M', '1Y', '3Y', '5Y', 'All']).catch('All'),
+  period: z.enum(TIME_RANGES).catch('All'),
   isBackupReminderDismissed: z.boolean().catch(false),
 });
 

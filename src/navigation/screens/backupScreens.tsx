@@ -1,0 +1,3 @@
+export const backupScreens = <></>;
+
+export const restoreScreen = <></>;
