@@ -65,10 +65,8 @@ export function toLocalNoon(date: CalendarDate): Date {
 
 /** Returns the number of days since 1970-01-01, in every time zone. */
 export function toDayNumber(date: CalendarDate): number {
-  return (
-    Date.UTC(getYear(date), getMonth(date) - 1, getDayOfMonth(date)) /
-    MILLISECONDS_PER_DAY
-  );
+  // ECMAScript parses a date-only ISO string as UTC.
+  return Date.parse(date) / MILLISECONDS_PER_DAY;
 }
 
 export function countDaysBetween(

@@ -13,6 +13,17 @@ import {
   compareValuations,
 } from './rowOrder';
 
+/** Stored rows are usually in order, and Hermes sorts those no faster. */
+function sortRows<Row>(
+  rows: readonly Row[],
+  compare: (first: Row, second: Row) => number,
+): readonly Row[] {
+  const isSorted = rows.every(
+    (row, index) => compare(rows[index - 1] ?? row, row) <= 0,
+  );
+  return isSorted ? rows : [...rows].sort(compare);
+}
+
 function replaceRows<Row extends { id: string }>(
   rows: readonly Row[],
   compare: (first: Row, second: Row) => number,
@@ -23,12 +34,11 @@ function replaceRows<Row extends { id: string }>(
     return rows;
   }
   if (rows.length === 0) {
-    return [...saved].sort(compare);
+    return sortRows(saved, compare);
   }
   const replacedIds = new Set([...saved, ...deleted].map(row => row.id));
-  return [...rows.filter(row => !replacedIds.has(row.id)), ...saved].sort(
-    compare,
-  );
+  const keptRows = rows.filter(row => !replacedIds.has(row.id));
+  return sortRows([...keptRows, ...saved], compare);
 }
 
 export function groupByHolding<Row extends { holdingId: string }>(
