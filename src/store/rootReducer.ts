@@ -1,5 +1,6 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { backupReducer } from './backup/backupSlice';
+import { bulkUpdateReducer } from './bulkUpdate/bulkUpdateSlice';
 import { householdReducer } from './household/householdSlice';
 import { lockReducer } from './lock/lockSlice';
 import { preferencesReducer } from './preferences/preferencesSlice';
@@ -9,6 +10,7 @@ import { toastReducer } from './toast/toastSlice';
 
 export const rootReducer = combineReducers({
   backup: backupReducer,
+  bulkUpdate: bulkUpdateReducer,
   household: householdReducer,
   lock: lockReducer,
   preferences: preferencesReducer,
