@@ -9,8 +9,8 @@ const MAX_VALUE_INTERVAL_COUNT = 4;
 const STEP_FACTORS = [1, 2, 5, 10, 20];
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 36, 60, 120, 240, 600];
 
-/** The smallest axis span as a share of the values, so noise stays small. */
-const MIN_RELATIVE_SPAN = 0.02;
+/** Keeps small changes small, and ticks distinct at three significant digits. */
+const MIN_RELATIVE_SPAN = 0.04;
 const MIN_SPAN = 3;
 
 function createMultiples(low: number, high: number, step: number): number[] {

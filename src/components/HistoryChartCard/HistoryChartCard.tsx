@@ -1,0 +1,75 @@
+import { useMemo, useState } from 'react';
+import { filterChartPoints } from '../../domain/figures/chartPoints';
+import type { Summary } from '../../domain/figures/summary';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppSelector } from '../../hooks/useStore';
+import {
+  selectChartPoints,
+  selectSummary,
+  type Scope,
+} from '../../store/figures/figureSelectors';
+import { selectPreferences, selectToday } from '../../store/selectors';
+import { AppText } from '../AppText/AppText';
+import { Card } from '../Card/Card';
+import { TimeRangeControl } from '../TimeRangeControl/TimeRangeControl';
+import { ChartHeader } from './ChartHeader';
+import { ChartPlot } from './ChartPlot';
+import { describeChart } from './describeChart';
+
+/** Without investments there is no gain, so both lines would be the same. */
+function getBaselineLabel({ hasInvestments, hasCash, hasLoans }: Summary) {
+  if (!hasInvestments) {
+    return null;
+  }
+  return hasCash || hasLoans ? 'Without gain' : 'Paid in';
+}
+
+/**
+ * The value of `scope` over time, as wide as the screen's content. Renders
+ * nothing when the scope has no valuation.
+ */
+export function HistoryChartCard({ scope }: { scope: Scope }) {
+  const formatters = useFormatters();
+  const today = useAppSelector(selectToday);
+  const period = useAppSelector(state => selectPreferences(state).period);
+  const allPoints = useAppSelector(state => selectChartPoints(state, scope));
+  const baselineLabel = useAppSelector(state =>
+    getBaselineLabel(selectSummary(state, scope)),
+  );
+  const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
+  const points = useMemo(
+    () => filterChartPoints(allPoints, period, today),
+    [allPoints, period, today],
+  );
+
+  const first = points[0];
+  const last = points.at(-1);
+  if (!first || !last) {
+    return null;
+  }
+  return (
+    <Card>
+      <ChartHeader
+        baselineLabel={baselineLabel}
+        selectedPoint={
+          selectedIndex === null ? undefined : points[selectedIndex]
+        }
+      />
+      <ChartPlot
+        points={points}
+        range={{ start: first.date, end: last.date }}
+        hasBaseline={baselineLabel !== null}
+        label={describeChart({ first, last }, baselineLabel, formatters)}
+        selectedIndex={selectedIndex}
+        onSelect={setSelectedIndex}
+      />
+      {allPoints.length > 1 ? (
+        <TimeRangeControl />
+      ) : (
+        <AppText variant="caption" color="textSecondary" align="center">
+          The line starts here and gains a point every month.
+        </AppText>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,33 @@
+import { TIME_RANGES, type TimeRange } from '../../domain/figures/timeRange';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { updatePreferences } from '../../store/preferences/preferenceThunks';
+import { selectPreferences } from '../../store/selectors';
+import { SegmentedControl } from '../SegmentedControl/SegmentedControl';
+
+const SPOKEN_LABELS: Record<TimeRange, string> = {
+  '6M': '6 months',
+  '1Y': '1 year',
+  '3Y': '3 years',
+  '5Y': '5 years',
+  All: 'All time',
+};
+
+const OPTIONS = TIME_RANGES.map(value => ({
+  value,
+  label: value,
+  accessibilityLabel: SPOKEN_LABELS[value],
+}));
+
+/** Edits the remembered period that every chart and Returns share. */
+export function TimeRangeControl() {
+  const dispatch = useAppDispatch();
+  const period = useAppSelector(state => selectPreferences(state).period);
+  return (
+    <SegmentedControl
+      label="Period"
+      options={OPTIONS}
+      value={period}
+      onChange={value => dispatch(updatePreferences({ period: value }))}
+    />
+  );
+}
