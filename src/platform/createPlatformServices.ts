@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { defaultDatabaseDirectory } from 'expo-sqlite';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import Config from 'react-native-config';
 import QuickCrypto, { Buffer } from 'react-native-quick-crypto';
 import { version } from '../../package.json';
@@ -45,5 +45,9 @@ export function createPlatformServices(): Services {
     lifecycle: createAppLifecycle(),
     network: createNetworkMonitor(),
     region: readRegionSettings(),
+    setAppearance: appearance =>
+      Appearance.setColorScheme(
+        appearance === 'system' ? 'unspecified' : appearance,
+      ),
   };
 }
