@@ -83,7 +83,12 @@ function describeSectorAccount(
           `${market} ${sector}`,
           (market.slice(0, 2) + sector.slice(0, 2)).toUpperCase(),
           300 + 50 * index,
-          { contribution: 10, owner: owners[index % owners.length] },
+          {
+            owner: owners[index % owners.length],
+            // The mix of the family's other holdings, which gives 10 times the rows.
+            contribution: index < 6 ? 15 : 0,
+            startsAt: index === 9 ? 0.85 : 0,
+          },
         ),
       ),
     ),
