@@ -90,7 +90,11 @@ module.exports = {
       parser: '@typescript-eslint/parser',
       env: { node: true, es2022: true },
     },
-    { files: ['test/**'], env: { jest: true, node: true } },
+    {
+      files: ['test/**'],
+      env: { jest: true, node: true },
+      globals: { setTimeZone: 'readonly' },
+    },
     {
       files: ['index.ts', 'src/**'],
       parserOptions: { project: './tsconfig.json', tsconfigRootDir: __dirname },

@@ -1,0 +1,22 @@
+const { testEnvironment } = require('jest-expo/jest-preset');
+
+const ReactNativeEnvironment = require(testEnvironment);
+
+/**
+ * Adds the global `setTimeZone(name)`. A test cannot set `TZ` itself, because
+ * Jest gives it a copy of `process.env`.
+ */
+module.exports = class TimeZoneEnvironment extends ReactNativeEnvironment {
+  async setup() {
+    await super.setup();
+    this.originalTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
+    this.global.setTimeZone = name => {
+      process.env.TZ = name;
+    };
+  }
+
+  async teardown() {
+    process.env.TZ = this.originalTimeZone;
+    await super.teardown();
+  }
+};
