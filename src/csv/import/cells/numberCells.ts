@@ -1,0 +1,88 @@
+import type { DecimalString } from '../../../domain/numbers/money';
+import {
+  parseNumber,
+  stripNumberDecoration,
+} from '../../../domain/numbers/parseNumber';
+
+export type DecimalMark = '.' | ',';
+
+/** Spreadsheets write a dash, with or without a currency sign, for no value. */
+const PLACEHOLDER = /^([-—]*|n\/?a|n\.a\.)$/i;
+
+/** Leaves an optional leading minus, digits and marks, if `cell` is a number. */
+function normalizeNumberCell(cell: string): string {
+  const stripped = stripNumberDecoration(cell);
+  if (!/[()]|-$/.test(stripped)) {
+    return stripped;
+  }
+  return stripNumberDecoration(
+    stripped
+      .replace(/(\d)[.,]-+$/, '$1')
+      .replace(/^\((.+)\)$/, '-$1')
+      .replace(/^([\d.,']+)-$/, '-$1'),
+  );
+}
+
+export function isBlankNumberCell(cell: string): boolean {
+  return cell === '' || PLACEHOLDER.test(stripNumberDecoration(cell));
+}
+
+export function getOtherMark(mark: DecimalMark): DecimalMark {
+  return mark === '.' ? ',' : '.';
+}
+
+export interface MarkEvidence {
+  /** The decimal mark, or for an ambiguous number its only mark. */
+  readonly mark: DecimalMark;
+  /** Is true for a number such as `1.234`, which either convention writes. */
+  readonly isAmbiguous: boolean;
+}
+
+function inspectNumber(number: string): MarkEvidence | null {
+  const lastIndex = Math.max(number.lastIndexOf('.'), number.lastIndexOf(','));
+  if (lastIndex === -1) {
+    return null;
+  }
+  const lastMark = number[lastIndex] === '.' ? '.' : ',';
+  const isRepeated = number.indexOf(lastMark) < lastIndex;
+  return {
+    mark: isRepeated ? getOtherMark(lastMark) : lastMark,
+    isAmbiguous: /^-?[1-9]\d{0,2}[.,]\d{3}$/.test(number),
+  };
+}
+
+function parseWithMark(number: string, decimalSeparator: DecimalMark) {
+  const groupingSeparator = number.includes("'")
+    ? "'"
+    : getOtherMark(decimalSeparator);
+  return parseNumber(number, { decimalSeparator, groupingSeparator });
+}
+
+/** Returns what `cell` shows about its column's decimal mark, if anything. */
+export function findMarkEvidence(cell: string): MarkEvidence | null {
+  const number = normalizeNumberCell(cell);
+  const evidence = inspectNumber(number);
+  return evidence && parseWithMark(number, evidence.mark) ? evidence : null;
+}
+
+/** `columnMark` decides only a number that is ambiguous by itself. */
+export function parseNumberCell(
+  cell: string,
+  columnMark: DecimalMark,
+): DecimalString | null {
+  const number = normalizeNumberCell(cell);
+  const evidence = inspectNumber(number);
+  return parseWithMark(
+    number,
+    evidence && !evidence.isAmbiguous ? evidence.mark : columnMark,
+  );
+}
+
+export function isNumberCell(cell: string): boolean {
+  return /[\d０-９]/.test(cell) && parseNumberCell(cell, '.') !== null;
+}
+
+/** Returns the currency sign or code of a cell that holds a number. */
+export function findCurrencyMark(cell: string): string | undefined {
+  return /[^\d０-９\s.,，．'’()+−–\u200E\u200F-]+/.exec(cell)?.[0];
+}

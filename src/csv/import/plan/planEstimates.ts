@@ -1,0 +1,156 @@
+import type { CalendarDate } from '../../../domain/dates/calendarDate';
+import { getHoldingKind } from '../../../domain/figures/holdingKind';
+import { checkAmounts } from '../../../domain/holdings/checkAmounts';
+import {
+  ESTIMATED_NOTE,
+  getEarlierHistoryFacts,
+  planEarlierContributions,
+  spreadContributions,
+} from '../../../domain/holdings/earlierHistory';
+import { buildCashFlows, sumCashFlows } from '../../../domain/holdings/records';
+import { isRefusal } from '../../../domain/holdings/refusal';
+import {
+  calculateTradeAmount,
+  getUnitChange,
+} from '../../../domain/holdings/unitChange';
+import {
+  mergeChangeSets,
+  type ChangeSet,
+  type EditContext,
+} from '../../../domain/household/changeSet';
+import type { CashFlow, Valuation } from '../../../domain/household/entities';
+import { compareValuations } from '../../../domain/household/rowOrder';
+import { toCents, type Cents } from '../../../domain/numbers/money';
+import type { HoldingTarget } from './holdingTarget';
+import type { ValuationPlan } from './planValuations';
+
+// The contributions that a file leaves out. Without them, savings show as gain.
+
+/** The total that the user can state instead of the default. */
+export interface PaidInQuestion {
+  /** Undefined for a new holding: the total is up to its latest value. */
+  readonly endDate: CalendarDate | undefined;
+  readonly defaultTotal: Cents;
+  /** As the total, this makes the whole rise growth. */
+  readonly firstValue: Cents;
+}
+
+export interface Estimates {
+  readonly changes: ChangeSet;
+  readonly paidInQuestion?: PaidInQuestion;
+}
+
+interface EstimateInput {
+  readonly target: HoldingTarget;
+  readonly valuations: ValuationPlan;
+  /** Undefined when the file has no cash flow for the holding. */
+  readonly addedCashFlows: readonly CashFlow[] | undefined;
+  readonly totalPaidIn: Cents | undefined;
+}
+
+/** Records each change of the unit count as a trade at that date's price. */
+function estimateTrades(
+  valuations: readonly Valuation[],
+  context: EditContext,
+): CashFlow[] {
+  const cashFlows = valuations.flatMap(
+    ({ holdingId, date, units, price }, index) => {
+      const change = getUnitChange(valuations[index - 1]?.units, units);
+      const amount = change && price ? calculateTradeAmount(change, price) : 0n;
+      const fields = { holdingId, date, amount, note: ESTIMATED_NOTE };
+      return buildCashFlows(fields, context);
+    },
+  );
+  return isRefusal(checkAmounts({ saved: { cashFlows } })) ? [] : cashFlows;
+}
+
+function estimateForNewHolding(
+  { target, valuations, addedCashFlows, totalPaidIn }: EstimateInput,
+  context: EditContext,
+): Estimates {
+  const [first, ...later] = valuations.added;
+  if (!first || addedCashFlows?.some(({ date }) => date <= first.date)) {
+    return { changes: {} };
+  }
+  const { holdingId, date } = first;
+  const firstValue = toCents(first.value);
+  const save = (amount: Cents, laterCashFlows: readonly CashFlow[]) => {
+    const initial = { holdingId, date, amount, isInitialContribution: true };
+    const cashFlows = [...buildCashFlows(initial, context), ...laterCashFlows];
+    return { saved: { cashFlows } };
+  };
+  if (addedCashFlows || target.holding.isCashBalance) {
+    return { changes: save(firstValue, []) };
+  }
+
+  const trades = estimateTrades(valuations.added, context);
+  const defaultTotal = firstValue + sumCashFlows(trades);
+  const paidInQuestion = { endDate: undefined, defaultTotal, firstValue };
+  if (totalPaidIn === undefined) {
+    return { changes: save(firstValue, trades), paidInQuestion };
+  }
+  if (totalPaidIn <= firstValue || later.length === 0) {
+    return { changes: save(totalPaidIn, []), paidInQuestion };
+  }
+  const dates = later.map(valuation => valuation.date);
+  const rest = totalPaidIn - firstValue;
+  const estimates = spreadContributions(holdingId, rest, dates, context);
+  return { changes: save(firstValue, estimates), paidInQuestion };
+}
+
+function estimateEarlierHistory(
+  { target, valuations, addedCashFlows = [], totalPaidIn }: EstimateInput,
+  context: EditContext,
+): Estimates {
+  const { holding, account, history } = target;
+  const [first] = valuations.added;
+  const facts = first && getEarlierHistoryFacts(history, first.date);
+  if (!facts) {
+    return { changes: {} };
+  }
+  const isInvestment = getHoldingKind(holding, account) === 'investment';
+  const total = (isInvestment ? totalPaidIn : undefined) ?? facts.totalPaidIn;
+  // The initial contribution already covers the file's earlier contributions.
+  const listed = sumCashFlows(
+    addedCashFlows.filter(({ date }) => date <= facts.endDate),
+  );
+  const rest = total > listed ? total - listed : 0n;
+  const question = {
+    endDate: facts.endDate,
+    defaultTotal: facts.totalPaidIn,
+    firstValue: toCents(first.value),
+  };
+  return {
+    changes: planEarlierContributions(history, valuations.added, rest, context),
+    paidInQuestion: isInvestment ? question : undefined,
+  };
+}
+
+function estimateLaterTrades(
+  { target, valuations, addedCashFlows }: EstimateInput,
+  context: EditContext,
+): CashFlow[] {
+  const latest = target.history.valuations.at(-1);
+  if (!latest || addedCashFlows) {
+    return [];
+  }
+  const later = [...valuations.replaced, ...valuations.added]
+    .filter(({ date }) => date >= latest.date)
+    .sort(compareValuations);
+  return estimateTrades([latest, ...later], context);
+}
+
+export function planEstimates(
+  input: EstimateInput,
+  context: EditContext,
+): Estimates {
+  if (input.target.account.type === 'loan') {
+    return { changes: {} };
+  }
+  if (input.target.isNew) {
+    return estimateForNewHolding(input, context);
+  }
+  const { changes, paidInQuestion } = estimateEarlierHistory(input, context);
+  const trades = { saved: { cashFlows: estimateLaterTrades(input, context) } };
+  return { changes: mergeChangeSets([changes, trades]), paidInQuestion };
+}
