@@ -48,3 +48,8 @@ export function calculateAnnualRate(
   );
   return calculateXirr(amounts, DAYS_PER_YEAR);
 }
+
+/** Converts a rate such as 0.054 to the 5.4 that the formatters take. */
+export function toPercent(rate: number | null): number | null {
+  return rate === null ? null : rate * 100;
+}

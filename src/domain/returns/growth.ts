@@ -17,6 +17,8 @@ export interface YearGrowth {
   /** Ends today for the current year. */
   readonly period: Period;
   readonly periodGain: Cents;
+  /** From 0 to 1: this gain or loss against the largest of any year. */
+  readonly relativeSize: number;
 }
 
 export interface HoldingGrowth {
@@ -42,7 +44,7 @@ export function listGrowthByYear(
   const firstDate = findFirstValuationDate(investments);
   const currentYear = getYear(today);
   const yearCount = firstDate ? currentYear - getYear(firstDate) + 1 : 0;
-  return Array.from({ length: yearCount }, (_, index) => {
+  const years = Array.from({ length: yearCount }, (_, index) => {
     const year = currentYear - index;
     const period = {
       start: createCalendarDate(year - 1, 12, 31),
@@ -54,6 +56,12 @@ export function listGrowthByYear(
       periodGain: calculatePeriodGain(investments, period),
     };
   });
+  const getSize = (amount: Cents) => Math.abs(Number(amount));
+  const largestSize = Math.max(1, ...years.map(row => getSize(row.periodGain)));
+  return years.map(row => ({
+    ...row,
+    relativeSize: getSize(row.periodGain) / largestSize,
+  }));
 }
 
 /** Lists the investments held during `period`, highest growth first. */

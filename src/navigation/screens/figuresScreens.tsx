@@ -1,1 +1,6 @@
-export const figuresScreens = <></>;
+import { ReturnsScreen } from '../../screens/Returns/ReturnsScreen';
+import { Stack } from '../Stack';
+
+export const figuresScreens = (
+  <Stack.Screen name="Returns" component={ReturnsScreen} />
+);

@@ -17,6 +17,7 @@ import { getPeriod } from '../../domain/returns/period';
 import {
   selectAccounts,
   selectHousehold,
+  selectPreferences,
   selectToday,
   selectViews,
 } from '../selectors';
@@ -31,6 +32,9 @@ export interface Scope {
   readonly accountId?: string;
   readonly holdingId?: string;
 }
+
+export const selectTimeRange = (state: RootState) =>
+  selectPreferences(state).period;
 
 export const selectAllHoldingFigures = createSelector(
   [selectHousehold, selectToday],
