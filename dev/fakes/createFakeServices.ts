@@ -28,7 +28,8 @@ export function createFakeServices({
 }: HostServices) {
   const clock = new FakeClock();
   const network = new FakeNetworkMonitor();
-  return {
+  const appearances: string[] = [];
+  const services = {
     appVersion: version,
     authenticator: new FakeAuthenticator(),
     backupStore: new FakeBackupStore({ clock, drive, generateId, network }),
@@ -43,7 +44,11 @@ export function createFakeServices({
     lifecycle: new FakeLifecycle(),
     network,
     region,
+    setAppearance: appearance => {
+      appearances.push(appearance);
+    },
   } satisfies Services;
+  return { ...services, appearances };
 }
 
 export type FakeServices = ReturnType<typeof createFakeServices>;
