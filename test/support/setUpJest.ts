@@ -11,6 +11,16 @@ console.error = (...parameters) => {
   consoleErrors.push(new Error(format(...parameters)).stack);
 };
 
+// react-native-modal causes this warning in every test file that opens a sheet.
+const printWarning = console.warn;
+console.warn = (...parameters) => {
+  if (
+    !format(...parameters).startsWith('InteractionManager has been deprecated')
+  ) {
+    printWarning(...parameters);
+  }
+};
+
 afterEach(async () => {
   await runTeardowns();
   const [firstError] = consoleErrors.splice(0);
