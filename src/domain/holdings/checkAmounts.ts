@@ -9,7 +9,7 @@ function isNegative(amount: DecimalString | null): boolean {
   return amount !== null && amount.startsWith('-');
 }
 
-function isTooLarge(amount: DecimalString | null): boolean {
+export function isTooLarge(amount: DecimalString | null): boolean {
   return amount !== null && new ExactDecimal(amount).abs().gte(UPPER_BOUND);
 }
 

@@ -16,6 +16,9 @@ import {
 
 export const ESTIMATED_NOTE = 'Estimated';
 
+/** `allGrowth` means that nothing was paid in after the new first value. */
+export type TotalPaidIn = Cents | 'allGrowth';
+
 export interface EarlierHistoryFacts {
   /** The date up to which `totalPaidIn` was paid. */
   readonly endDate: CalendarDate;
@@ -77,7 +80,7 @@ export function spreadContributions(
 export function planEarlierContributions(
   history: HoldingHistory,
   addedValuations: readonly Valuation[],
-  totalPaidIn: Cents | undefined,
+  totalPaidIn: TotalPaidIn | undefined,
   context: EditContext,
 ): ChangeSet {
   const [first, ...later] = [...addedValuations, ...history.valuations].sort(
@@ -88,8 +91,8 @@ export function planEarlierContributions(
     return {};
   }
   const { holdingId } = first;
-  const total = totalPaidIn ?? facts.totalPaidIn;
   const firstValue = toCents(first.value);
+  const total = totalPaidIn === 'allGrowth' ? firstValue : totalPaidIn ?? facts.totalPaidIn;
   const initialAmount = total < firstValue ? total : firstValue;
   const previous = findInitialContribution(history);
   const initialContributions = buildCashFlows(

@@ -1,10 +1,9 @@
 import type { CashFlow, Valuation } from '../household/entities';
-import { getHistory, type Household } from '../household/household';
-import { toCents } from '../numbers/money';
+import { getHistory, type HoldingHistory, type Household } from '../household/household';
 import { checkAmounts } from './checkAmounts';
 import { ESTIMATED_NOTE } from './earlierHistory';
 import { findRecordedTrade } from './recordedTrade';
-import { findValuationBefore, getCashFlowsOn, sumCashFlows } from './records';
+import { calculateValueChange, findValuationBefore, getCashFlowsOn, sumCashFlows } from './records';
 import { checkHoldingOpen, type EditResult } from './refusal';
 import {
   getLaterUnitsQuestion,
@@ -36,21 +35,24 @@ export function getValuationDeletionFacts(
   const history = getHistory(household, valuation.holdingId);
   const previous = findValuationBefore(history, valuation.date);
   const cashFlows = getCashFlowsOn(history, valuation.date);
-  const valueChange =
-    toCents(valuation.value) - toCents(previous?.value ?? '0');
   const isEstimated = cashFlows.some(({ note }) => note === ESTIMATED_NOTE);
   return {
     cashFlows,
     suggestsDeletingCashFlows:
       !isEstimated &&
       (findRecordedTrade(history, valuation) !== null ||
-        sumCashFlows(cashFlows) === valueChange),
+        sumCashFlows(cashFlows) === calculateValueChange(history, valuation)),
     laterUnitsQuestion: getLaterUnitsQuestion(
       history,
       valuation.date,
       getUnitChange(valuation.units, previous?.units),
     ),
   };
+}
+
+/** Imported history without units cannot replace the last unit count. */
+export function isLastValuation({ valuations }: HoldingHistory, valuation: Valuation): boolean {
+  return !valuations.some(({ id, units }) => id !== valuation.id && (units !== null || valuation.units === null));
 }
 
 export function planValuationDeletion(
@@ -61,15 +63,7 @@ export function planValuationDeletion(
   if (refusal) {
     return refusal;
   }
-  // Imported history without units cannot replace the last unit count.
-  const hasReplacement = getHistory(
-    household,
-    valuation.holdingId,
-  ).valuations.some(
-    ({ id, units }) =>
-      id !== valuation.id && (units !== null || valuation.units === null),
-  );
-  if (!hasReplacement) {
+  if (isLastValuation(getHistory(household, valuation.holdingId), valuation)) {
     return { reason: 'lastValuation' };
   }
   const facts = getValuationDeletionFacts(household, valuation);

@@ -38,7 +38,7 @@ export interface ValuationEditInput {
   /** The unit price when `valuation` has units, otherwise the value. */
   readonly priceOrValue: DecimalString;
   /** Default: the units of `valuation`. */
-  readonly units?: DecimalString;
+  readonly units?: DecimalString | null;
   /** The trade's cash flow, negative for a sale. Default: `tradeAmount`. */
   readonly cashFlowAmount?: Cents;
   /** Default: the question's suggested answer, or false without one. */

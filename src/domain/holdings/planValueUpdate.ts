@@ -9,6 +9,7 @@ import {
   getEarlierHistoryFacts,
   planEarlierContributions,
   type EarlierHistoryFacts,
+  type TotalPaidIn,
 } from './earlierHistory';
 import {
   buildCashFlows,
@@ -32,7 +33,7 @@ export interface ValueUpdateInput {
   /** The unit price in units mode, otherwise the value. */
   readonly priceOrValue: DecimalString;
   /** Units mode only. Default: the units held on `date`. */
-  readonly units?: DecimalString;
+  readonly units?: DecimalString | null;
   /**
    * Money paid in (positive) or taken out (negative) that the new value already
    * includes. Default: the unit change × the price, or nothing.
@@ -41,7 +42,7 @@ export interface ValueUpdateInput {
   /** Default: the question's suggested answer, or false without one. */
   readonly updatesLaterUnits?: boolean;
   /** Earlier history only. Default: the total that leaves the gain as it is. */
-  readonly totalPaidIn?: Cents;
+  readonly totalPaidIn?: TotalPaidIn;
 }
 
 export interface ValueUpdateFacts {

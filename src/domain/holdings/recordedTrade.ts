@@ -2,7 +2,7 @@ import type { CashFlow, Valuation } from '../household/entities';
 import type { HoldingHistory } from '../household/household';
 import { toCents } from '../numbers/money';
 import { ESTIMATED_NOTE } from './earlierHistory';
-import { findValuationBefore, getCashFlowsOn } from './records';
+import { findValuationBefore, findValuationOn, getCashFlowsOn } from './records';
 import { getUnitChange, type UnitChange } from './unitChange';
 
 export interface RecordedTrade {
@@ -28,4 +28,11 @@ export function findRecordedTrade(
       note !== ESTIMATED_NOTE && toCents(amount) > 0n === change.isIncrease,
   );
   return cashFlows.length > 0 ? { change, cashFlows } : null;
+}
+
+/** Returns the unit change that `cashFlow` alone paid for, if there is one. */
+export function findCashFlowUnitChange(history: HoldingHistory, cashFlow: CashFlow): UnitChange | null {
+  const valuation = findValuationOn(history, cashFlow.date);
+  const trade = valuation && findRecordedTrade(history, valuation);
+  return trade?.cashFlows.every(({ id }) => id === cashFlow.id) ? trade.change : null;
 }

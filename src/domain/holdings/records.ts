@@ -47,6 +47,12 @@ export function getValuationsAfter(
   return valuations.slice(countRowsThrough(valuations, date));
 }
 
+/** Returns null for the first valuation. */
+export function calculateValueChange(history: HoldingHistory, { date, value }: Valuation): Cents | null {
+  const previous = findValuationBefore(history, date);
+  return previous ? toCents(value) - toCents(previous.value) : null;
+}
+
 export function findInitialContribution({
   cashFlows,
 }: HoldingHistory): CashFlow | undefined {
@@ -61,6 +67,11 @@ export function getCashFlowsOn(
   return cashFlows.filter(
     cashFlow => cashFlow.date === date && !cashFlow.isInitialContribution,
   );
+}
+
+/** Forms take an amount without a sign, because keypads have no minus. */
+export function toCashFlowAmount(magnitude: DecimalString, isPaidIn: boolean): Cents {
+  return isPaidIn ? toCents(magnitude) : -toCents(magnitude);
 }
 
 export function sumCashFlows(cashFlows: readonly CashFlow[]): Cents {

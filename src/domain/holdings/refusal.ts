@@ -23,6 +23,8 @@ export interface Refusal {
 
 export type EditResult = ChangeSet | Refusal;
 
+export type HoldingPlan = (household: Household, context: EditContext) => EditResult;
+
 export function isRefusal(result: EditResult): result is Refusal {
   return 'reason' in result;
 }

@@ -7,7 +7,7 @@ import {
   type Cents,
   type DecimalString,
 } from '../numbers/money';
-import { createMeasurement, getValuationsAfter } from './records';
+import { createMeasurement, getValuationsAfter, toCashFlowAmount } from './records';
 
 export interface UnitChange {
   readonly oldUnits: DecimalString;
@@ -21,6 +21,7 @@ export interface UnitChange {
 export interface LaterUnitsQuestion {
   readonly change: UnitChange;
   readonly valuations: readonly Valuation[];
+  readonly nextValuation: Valuation;
   /** Null when the next valuation has neither the old nor the new count. */
   readonly suggestedAnswer: boolean | null;
 }
@@ -69,6 +70,13 @@ export function calculateTradeAmount(
   );
 }
 
+function suggestAnswer({ units }: Valuation, { oldUnits, newUnits }: UnitChange): boolean | null {
+  if (!getUnitChange(units, oldUnits)) {
+    return true;
+  }
+  return getUnitChange(units, newUnits) ? null : false;
+}
+
 export function getLaterUnitsQuestion(
   history: HoldingHistory,
   date: CalendarDate,
@@ -77,15 +85,12 @@ export function getLaterUnitsQuestion(
   const valuations = getValuationsAfter(history, date).filter(
     ({ units }) => units !== null,
   );
-  const [next] = valuations;
-  if (!change || !next) {
+  const [nextValuation] = valuations;
+  if (!change || !nextValuation) {
     return null;
   }
-  if (!getUnitChange(next.units, change.oldUnits)) {
-    return { change, valuations, suggestedAnswer: true };
-  }
-  const hasNewCount = !getUnitChange(next.units, change.newUnits);
-  return { change, valuations, suggestedAnswer: hasNewCount ? false : null };
+  const suggestedAnswer = suggestAnswer(nextValuation, change);
+  return { change, valuations, nextValuation, suggestedAnswer };
 }
 
 /** Returns the later valuations to save. No `answer` means the suggested one. */
@@ -103,4 +108,14 @@ export function updateLaterUnits(
       applyUnitChange(valuation.units ?? '0', question.change),
     ),
   }));
+}
+
+/** True when the user must choose, because no answer can be suggested. */
+export function isAnswerMissing(question: LaterUnitsQuestion | null, answer: boolean | undefined): boolean {
+  return question?.suggestedAnswer === null && answer === undefined;
+}
+
+/** Gives a typed amount the sign of its trade. Undefined selects the default. */
+export function toTradeAmount(trade: UnitChange | null, magnitude: DecimalString | undefined): Cents | undefined {
+  return trade && magnitude ? toCashFlowAmount(magnitude, trade.isIncrease) : undefined;
 }

@@ -1,0 +1,80 @@
+import type { ReactNode } from 'react';
+import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
+import { isRefusal, type HoldingPlan } from '../../domain/holdings/refusal';
+import { useCommitPlan, type HoldingSnapshot } from '../../hooks/useHoldingEdit';
+import { useServices } from '../../hooks/useServices';
+import { createEditContext } from '../../store/createEditContext';
+import { Button } from '../Button/Button';
+import { Sheet } from '../Sheet/Sheet';
+import { EditOutcome } from './EditOutcome';
+
+interface HoldingEditSheetProps<Input extends FieldValues, Output> {
+  title: string;
+  /** Fields, which find `form` through context. */
+  children: ReactNode;
+  form: UseFormReturn<Input, unknown, Output>;
+  snapshot: HoldingSnapshot;
+  /** Undefined while a field is invalid. */
+  plan: HoldingPlan | undefined;
+  hasUnansweredQuestion?: boolean;
+  saveLabel?: string;
+  savedMessage: string;
+  isDestructive?: boolean;
+  onClose: () => void;
+}
+
+/** A form over one holding that shows what saving would give, and saves it. */
+export function HoldingEditSheet<Input extends FieldValues, Output>({
+  title,
+  children,
+  form,
+  snapshot,
+  plan,
+  hasUnansweredQuestion = false,
+  saveLabel = 'Save',
+  savedMessage,
+  isDestructive = false,
+  onClose,
+}: HoldingEditSheetProps<Input, Output>) {
+  const services = useServices();
+  const commitPlan = useCommitPlan();
+  const { isDirty, isSubmitting } = form.formState;
+  const result = hasUnansweredQuestion
+    ? undefined
+    : plan?.(snapshot.household, createEditContext(services));
+
+  const handleSave = form.handleSubmit(async () => {
+    Keyboard.dismiss();
+    if (!plan || !result || isRefusal(result)) {
+      return;
+    }
+    if (await commitPlan(plan, { message: savedMessage, canUndo: true })) {
+      onClose();
+    }
+  });
+
+  return (
+    <Sheet
+      title={title}
+      isDirty={isDirty && !isDestructive}
+      isBusy={isSubmitting}
+      onClose={onClose}
+      footer={
+        <>
+          <EditOutcome
+            snapshot={snapshot}
+            result={result}
+            hasUnansweredQuestion={hasUnansweredQuestion}
+          />
+          <Button
+            label={saveLabel}
+            variant={isDestructive ? 'destructive' : 'primary'}
+            onPress={handleSave}
+          />
+        </>
+      }>
+      <FormProvider {...form}>{children}</FormProvider>
+    </Sheet>
+  );
+}

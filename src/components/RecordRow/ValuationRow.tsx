@@ -1,0 +1,43 @@
+import { getYear } from '../../domain/dates/calendarDate';
+import type { HoldingKind } from '../../domain/figures/holdingKind';
+import { calculateValueChange } from '../../domain/holdings/records';
+import type { Valuation } from '../../domain/household/entities';
+import type { HoldingHistory } from '../../domain/household/household';
+import { toCents } from '../../domain/numbers/money';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getSignColor } from '../../styles/theme';
+import { DateTile } from '../DateTile/DateTile';
+import { Row } from '../Row/Row';
+
+interface ValuationRowProps {
+  valuation: Valuation;
+  history: HoldingHistory;
+  kind: HoldingKind;
+  onPress?: () => void;
+}
+
+export function ValuationRow({ valuation, history, kind, onPress }: ValuationRowProps) {
+  const { formatDate, formatMoney, formatPrice, formatSignedMoney, formatUnits } = useFormatters();
+  const { date, units, price, value } = valuation;
+  const change = calculateValueChange(history, valuation);
+  const isLoan = kind === 'loan';
+  const plainTitle = isLoan ? 'Owed' : 'Value';
+  const title = units && price ? `${formatUnits(units)} × ${formatPrice(price)}` : plainTitle;
+  const amount = formatMoney(toCents(value));
+  const detail = change === null ? 'First value' : formatSignedMoney(change);
+  // Owing less is an improvement.
+  const improvement = change && (isLoan ? -change : change);
+
+  return (
+    <Row
+      leading={<DateTile date={date} isHighlighted={valuation === history.valuations.at(-1)} />}
+      title={title}
+      subtitle={String(getYear(date))}
+      amount={amount}
+      detail={detail}
+      detailColor={getSignColor(improvement ?? 0)}
+      accessibilityLabel={[formatDate(date), title, amount, detail].join(', ')}
+      onPress={onPress}
+    />
+  );
+}
