@@ -22,7 +22,7 @@ function isLocalUrl(url: string) {
 export const test = baseTest.extend<Fixtures>({
   // Fails the test on an uncaught error or a request that leaves localhost.
   pageGuard: [
-    async ({ context }, use) => {
+    async ({ context }, provide) => {
       const urls: string[] = [];
       const errors: string[] = [];
       context.on('request', request => urls.push(request.url()));
@@ -31,7 +31,7 @@ export const test = baseTest.extend<Fixtures>({
       );
       context.on('weberror', error => errors.push(error.error().stack));
 
-      await use();
+      await provide();
 
       expect(
         urls.filter(url => !isLocalUrl(url)),
@@ -42,9 +42,9 @@ export const test = baseTest.extend<Fixtures>({
     { auto: true },
   ],
 
-  preview: ({ page }, use) => use(new PreviewPage(page)),
+  preview: ({ page }, provide) => provide(new PreviewPage(page)),
 
-  capture: async ({ page, viewport }, use, testInfo) => {
+  capture: async ({ page, viewport }, provide, testInfo) => {
     testInfo.skip(
       getColorSchemes(viewport.width).length === 0,
       'SCREENSHOT_VARIANT selects another size',
@@ -54,7 +54,7 @@ export const test = baseTest.extend<Fixtures>({
       'build/screenshots',
       path.basename(testInfo.file, '.spec.ts'),
     );
-    await use((name, options) =>
+    await provide((name, options) =>
       captureScreen(page, path.join(directory, name), options),
     );
   },
