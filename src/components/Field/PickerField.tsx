@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useContext, useEffect, useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { IconButton } from '../IconButton/IconButton';
+import { FocusedFieldContext } from '../KeyboardAwareScrollView/KeyboardAwareScrollView';
 import { Touchable } from '../Touchable/Touchable';
 import { Field, type FieldLabelProps } from './Field';
 import { useStyles } from './styles';
@@ -33,8 +34,18 @@ export function PickerField({
 }: PickerFieldProps) {
   const styles = useStyles();
   const isClearable = onClear !== undefined && text !== null;
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+
+  useEffect(() => {
+    if (isOpen) {
+      setFocusedField(fieldRef.current);
+      return () => setFocusedField(null);
+    }
+  }, [isOpen, setFocusedField]);
+
   return (
-    <Field {...labelProps}>
+    <Field ref={fieldRef} {...labelProps}>
       <View
         style={[
           styles.box,

@@ -1,3 +1,4 @@
+import type { Person } from '../../domain/household/entities';
 import { hasMultiplePeople } from '../../domain/household/household';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectPeople } from '../../store/selectors';
@@ -10,6 +11,8 @@ interface OwnerPickerProps {
   value: string | null;
   onChange: (ownerPersonId: string | null) => void;
   label?: string;
+  /** Defaults to the stored people. */
+  people?: readonly Person[];
 }
 
 /** Renders nothing in a household of fewer than two people. */
@@ -17,8 +20,9 @@ export function OwnerPicker({
   value,
   onChange,
   label = 'Owner',
+  people: offeredPeople,
 }: OwnerPickerProps) {
-  const people = useAppSelector(selectPeople);
+  const people = useAppSelector(state => offeredPeople ?? selectPeople(state));
   if (!hasMultiplePeople(people)) {
     return null;
   }

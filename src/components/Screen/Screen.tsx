@@ -50,7 +50,10 @@ export function Screen({
       keyboardVerticalOffset={-insets.bottom}
       style={styles.screen}>
       <View style={styles.fill}>
-        <View aria-hidden={hasOpenSheet} style={styles.fill}>
+        <View
+          aria-hidden={hasOpenSheet}
+          collapsable={false}
+          style={styles.fill}>
           {header}
           <View style={styles.fill}>
             {children}

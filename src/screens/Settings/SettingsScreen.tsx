@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { AppVersion } from '../../components/AppVersion/AppVersion';
 import { RowGroup } from '../../components/Card/RowGroup';
+import { CsvExportSheet } from '../../components/CsvExportSheet/CsvExportSheet';
 import { Row } from '../../components/Row/Row';
 import { SwitchRow } from '../../components/Row/SwitchRow';
 import { Screen } from '../../components/Screen/Screen';
@@ -19,6 +20,7 @@ import { EraseSheet } from './EraseSheet';
 const SHEETS = {
   currency: ChangeCurrencySheet,
   appearance: AppearanceSheet,
+  export: CsvExportSheet,
   erase: EraseSheet,
 };
 
@@ -78,6 +80,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
             value={backupEnabled ? lastBackupText : 'Off'}
             hasChevron
             onPress={() => navigation.navigate('Backup')}
+          />
+          <Row
+            icon="file-export"
+            title="Export to CSV"
+            hasChevron
+            onPress={() => setSheetName('export')}
           />
           <Row
             icon="file-import"
