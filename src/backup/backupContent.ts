@@ -15,15 +15,18 @@ export interface BackupContent {
 /** Receives the completed fraction, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+type RowLists = Readonly<Record<TableName, readonly unknown[]>>;
+
+export function countRows(tables: RowLists): number {
+  return TABLE_NAMES.reduce((count, name) => count + tables[name].length, 0);
+}
+
 /** Returns a function to call with the number of rows just processed. */
 export function createRowCounter(
-  tables: Readonly<Record<TableName, readonly unknown[]>>,
+  tables: RowLists,
   onProgress: ProgressListener,
 ): (rowCount: number) => void {
-  const totalCount = TABLE_NAMES.reduce(
-    (count, name) => count + tables[name].length,
-    0,
-  );
+  const totalCount = countRows(tables);
   let processedCount = 0;
   return rowCount => {
     processedCount += rowCount;

@@ -1,6 +1,5 @@
 import type { CryptoProvider } from '../services/CryptoProvider';
 
-export const MIN_PASSPHRASE_LENGTH = 10;
 const SALT_BYTE_COUNT = 16;
 
 /** Both values are base64. */

@@ -51,7 +51,7 @@ export async function parseBackupContent(
     { field: 'schemaVersion', latest: BACKUP_SCHEMA_VERSION },
     plaintextSchema,
   );
-  const countRows = createRowCounter(document, onProgress);
+  const reportRows = createRowCounter(document, onProgress);
   const integrityChecks = createIntegrityChecks();
 
   async function parseTable<Name extends TableName>(
@@ -70,7 +70,7 @@ export async function parseBackupContent(
         integrityChecks[name](row);
         rowById.set(row.id, row);
       }
-      countRows(end - start);
+      reportRows(end - start);
     });
     return [...rowById.values()];
   }

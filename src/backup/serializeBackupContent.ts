@@ -12,7 +12,7 @@ export async function serializeBackupContent(
   { baseCurrency, tables }: BackupContent,
   onProgress: ProgressListener,
 ): Promise<string[]> {
-  const countRows = createRowCounter(tables, onProgress);
+  const reportRows = createRowCounter(tables, onProgress);
   const settings = JSON.stringify({ baseCurrency });
   const chunks = [
     `{"schemaVersion":${BACKUP_SCHEMA_VERSION},"settings":${settings}`,
@@ -24,7 +24,7 @@ export async function serializeBackupContent(
     await forEachChunk(rows.length, ROWS_PER_CHUNK, (start, end) => {
       const elements = JSON.stringify(rows.slice(start, end)).slice(1, -1);
       chunks.push(start === 0 ? elements : `,${elements}`);
-      countRows(end - start);
+      reportRows(end - start);
     });
     chunks.push(']');
   }

@@ -25,6 +25,11 @@ export const selectUndoTimestamps = (state: RootState) =>
 export const selectHasDataToBackUp = (state: RootState) =>
   hasDataToBackUp(selectHousehold(state));
 
+export function selectIsDatabaseUnreadable(state: RootState): boolean {
+  const loadStatus = selectLoadStatus(state);
+  return loadStatus === 'unreadable' || loadStatus === 'newerSchema';
+}
+
 /** Copies every row list, so it is for thunks and not for components. */
 export function getBackupContent(state: RootState): BackupContent {
   return {

@@ -53,7 +53,8 @@ export function disconnectBackup(): AppThunk<Promise<boolean>> {
       }),
     );
     if (isSaved) {
-      await Promise.all([
+      // With the salt gone, a key or a grant that remains is never used.
+      await Promise.allSettled([
         services.keyStore.clear(),
         services.backupStore.disconnect(),
       ]);

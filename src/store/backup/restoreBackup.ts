@@ -1,6 +1,7 @@
-import type {
-  BackupContent,
-  ProgressListener,
+import {
+  countRows,
+  type BackupContent,
+  type ProgressListener,
 } from '../../backup/backupContent';
 import { serializeBackupContent } from '../../backup/serializeBackupContent';
 import {
@@ -11,15 +12,17 @@ import {
 } from '../../database/stagingDatabase';
 import { writeUndoCopy } from '../../database/undoCopyRepository';
 import { buildHousehold } from '../../domain/household/applyChangeSet';
-import { TABLE_NAMES } from '../../domain/household/household';
 import {
   advanceRevision,
   type Settings,
 } from '../../domain/household/settings';
 import { householdLoaded } from '../household/householdSlice';
-import { selectLoadStatus, selectSettings } from '../selectors';
+import { selectSettings } from '../selectors';
 import type { AppThunk, RootState } from '../types';
-import { getBackupContent } from './backupSelectors';
+import {
+  getBackupContent,
+  selectIsDatabaseUnreadable,
+} from './backupSelectors';
 import { discardUndoCopy, refreshUndoCopies } from './undoCopies';
 
 /** The share of the progress that writing the staging database takes. */
@@ -47,7 +50,7 @@ function replaceMainData(
     try {
       await database.run(async connection => {
         const replaced = getBackupContent(getState());
-        if (TABLE_NAMES.some(name => replaced.tables[name].length > 0)) {
+        if (countRows(replaced.tables) > 0) {
           const chunks = await serializeBackupContent(replaced, onProgress);
           await writeUndoCopy(services.databases, now, chunks);
         }
@@ -69,7 +72,6 @@ export function restoreBackup(
 ): AppThunk {
   return async (dispatch, getState, { database, services }) => {
     const now = services.clock.getNow().toISOString();
-    const loadStatus = selectLoadStatus(getState());
     const settings = createRestoredSettings(getState(), content, now);
     try {
       const stagingPath = await buildStagingDatabase(
@@ -78,7 +80,7 @@ export function restoreBackup(
         settings,
         fraction => onProgress(fraction * STAGING_FRACTION),
       );
-      if (loadStatus === 'unreadable' || loadStatus === 'newerSchema') {
+      if (selectIsDatabaseUnreadable(getState())) {
         await database.close(() => promoteStagingDatabase(services.databases));
         const household = buildHousehold(content.tables);
         dispatch(householdLoaded({ household, settings }));

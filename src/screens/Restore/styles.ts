@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+import { SPACING } from '../../styles/tokens';
+
+export const styles = StyleSheet.create({
+  headings: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    alignItems: 'flex-end',
+    paddingHorizontal: SPACING.lg,
+    paddingBottom: SPACING.sm,
+  },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingVertical: SPACING.md,
+  },
+  name: { flex: 1 },
+  count: { width: '29%', textAlign: 'right' },
+});
