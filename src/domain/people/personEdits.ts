@@ -1,12 +1,12 @@
 import type { ChangeSet, EditContext } from '../household/changeSet';
-import type { Person } from '../household/entities';
+import type { Holding, Person } from '../household/entities';
 import {
   getById,
   hasMultiplePeople,
   type Household,
 } from '../household/household';
 
-export type PersonFields = Pick<Person, 'name' | 'color'>;
+type PersonFields = Pick<Person, 'name' | 'color'>;
 
 /** The owner's person id, keyed by holding id. Null means joint. */
 export type OwnerAssignments = Readonly<Record<string, string | null>>;
@@ -24,23 +24,37 @@ export function planPersonSave(
   return { saved: { people: [{ id, name, color, createdAt }] } };
 }
 
-/** Saves only the holdings whose owner differs from the stored one. */
-export function planOwnerAssignment(
-  household: Household,
+export function getAssignedOwnerId(
+  holding: Holding,
   assignments: OwnerAssignments,
-): ChangeSet {
-  const canHaveOwner = hasMultiplePeople(household.people);
-  const holdings = household.holdings.flatMap(holding => {
-    const assignedId = assignments[holding.id];
-    if (assignedId === undefined) {
-      return [];
-    }
-    const ownerPersonId = canHaveOwner ? assignedId : null;
+): string | null {
+  const assignedId = assignments[holding.id];
+  return assignedId === undefined ? holding.ownerPersonId : assignedId;
+}
+
+/** Returns the holdings whose owner changes, each with its new owner. */
+export function listReassignedHoldings(
+  { people, holdings }: Household,
+  assignments: OwnerAssignments,
+): Holding[] {
+  if (!hasMultiplePeople(people)) {
+    return [];
+  }
+  return holdings.flatMap(holding => {
+    const ownerPersonId = getAssignedOwnerId(holding, assignments);
     return ownerPersonId === holding.ownerPersonId
       ? []
       : [{ ...holding, ownerPersonId }];
   });
-  return { saved: { holdings } };
+}
+
+export function planOwnerAssignment(
+  household: Household,
+  assignments: OwnerAssignments,
+): ChangeSet {
+  return {
+    saved: { holdings: listReassignedHoldings(household, assignments) },
+  };
 }
 
 /** Compares names without regard to letter case. */

@@ -1,1 +1,14 @@
-export const householdScreens = <></>;
+import { AssignOwnersScreen } from '../../screens/AssignOwners/AssignOwnersScreen';
+import { PeopleScreen } from '../../screens/People/PeopleScreen';
+import { ViewEditorScreen } from '../../screens/ViewEditor/ViewEditorScreen';
+import { ViewsScreen } from '../../screens/Views/ViewsScreen';
+import { Stack } from '../Stack';
+
+export const householdScreens = (
+  <>
+    <Stack.Screen name="People" component={PeopleScreen} />
+    <Stack.Screen name="AssignOwners" component={AssignOwnersScreen} />
+    <Stack.Screen name="Views" component={ViewsScreen} />
+    <Stack.Screen name="ViewEditor" component={ViewEditorScreen} />
+  </>
+);
