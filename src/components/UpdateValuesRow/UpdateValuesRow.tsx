@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RouteParams } from '../../navigation/routes';
+import { selectSummary } from '../../store/figures/figureSelectors';
+import { SIZE, SPACING } from '../../styles/tokens';
+import { Button } from '../Button/Button';
+
+interface UpdateValuesRowProps {
+  scope: RouteParams['UpdateValues'];
+  /** A TrendPill. */
+  children: ReactNode;
+}
+
+/** The row under a total. It has an Update button while a holding is open. */
+export function UpdateValuesRow({ scope, children }: UpdateValuesRowProps) {
+  const navigation = useNavigation();
+  const hasOpenHoldings = useAppSelector(
+    state => selectSummary(state, scope).openHoldingCount > 0,
+  );
+  if (!children && !hasOpenHoldings) {
+    return null;
+  }
+  return (
+    <View style={styles.row}>
+      {children}
+      {hasOpenHoldings && (
+        <Button
+          label="Update"
+          accessibilityLabel="Update values"
+          icon="pen"
+          shape="pill"
+          onPress={() => navigation.navigate('UpdateValues', scope)}
+          style={styles.button}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: SIZE.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    marginTop: SPACING.xs,
+  },
+  button: { marginLeft: 'auto' },
+});

@@ -1,0 +1,52 @@
+import { AppText } from '../../components/AppText/AppText';
+import { TintedSummary } from '../../components/TintedHeader/TintedSummary';
+import { TotalAmount } from '../../components/TotalAmount/TotalAmount';
+import { TrendPill } from '../../components/TrendPill/TrendPill';
+import { UpdateValuesRow } from '../../components/UpdateValuesRow/UpdateValuesRow';
+import { ACCOUNT_TYPE_LABELS } from '../../domain/formatting/textFormatters';
+import type { Account } from '../../domain/household/entities';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppSelector } from '../../hooks/useStore';
+import type { RouteParams } from '../../navigation/routes';
+import {
+  selectSummary,
+  selectTotalChange,
+} from '../../store/figures/figureSelectors';
+
+interface AccountHeadlineProps {
+  account: Account;
+  scope: RouteParams['AccountDetail'];
+}
+
+export function AccountHeadline({ account, scope }: AccountHeadlineProps) {
+  const { formatSignedPercent, formatShortDate } = useFormatters();
+  const summary = useAppSelector(state => selectSummary(state, scope));
+  const change = useAppSelector(state => selectTotalChange(state, scope));
+  const typeLabel = ACCOUNT_TYPE_LABELS[account.type].singular;
+
+  return (
+    <TintedSummary accountType={account.type}>
+      <AppText variant="row" color="headerTextSecondary">
+        {account.institution
+          ? `${typeLabel} · ${account.institution}`
+          : typeLabel}
+      </AppText>
+      <TotalAmount amount={summary.total} label="Account total" />
+      <UpdateValuesRow scope={scope}>
+        {summary.hasInvestments ? (
+          <TrendPill
+            amount={summary.gain}
+            caption={`gain, ${formatSignedPercent(summary.gainPercent)}`}
+          />
+        ) : (
+          change && (
+            <TrendPill
+              amount={change.amount}
+              caption={`since ${formatShortDate(change.previousDate)}`}
+            />
+          )
+        )}
+      </UpdateValuesRow>
+    </TintedSummary>
+  );
+}
