@@ -4,6 +4,7 @@ import { Card } from '../../components/Card/Card';
 import { RowGroup } from '../../components/Card/RowGroup';
 import { Row } from '../../components/Row/Row';
 import type { Account } from '../../domain/household/entities';
+import { toPercent } from '../../domain/returns/annualRate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RouteParams } from '../../navigation/routes';
@@ -50,7 +51,7 @@ export function AccountFacts({ account, scope }: AccountFactsProps) {
           {rate !== null && (
             <Row
               title="Yearly return"
-              amount={formatSignedPercent(rate * 100)}
+              amount={formatSignedPercent(toPercent(rate))}
             />
           )}
         </RowGroup>

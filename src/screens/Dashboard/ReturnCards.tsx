@@ -5,6 +5,7 @@ import { Columns } from '../../components/Columns/Columns';
 import { Icon } from '../../components/Icon/Icon';
 import { IconTile } from '../../components/IconTile/IconTile';
 import { Row } from '../../components/Row/Row';
+import { toPercent } from '../../domain/returns/annualRate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import {
@@ -26,7 +27,7 @@ export function ReturnCards({ viewId }: { viewId: string | undefined }) {
   const secondMetric =
     rate === null
       ? { label: 'Paid in', value: formatMoney(summary.netContribution) }
-      : { label: 'Yearly return', value: formatSignedPercent(rate * 100) };
+      : { label: 'Yearly return', value: formatSignedPercent(toPercent(rate)) };
   const { fontSize, minCardWidth } = useMetricLayout([
     gain,
     secondMetric.value,

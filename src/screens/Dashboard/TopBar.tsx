@@ -27,6 +27,7 @@ export function TopBar({ isDisabled }: { isDisabled: boolean }) {
       </AppText>
       <View
         aria-hidden={isDisabled}
+        collapsable={false}
         style={[styles.buttons, isDisabled && styles.disabled]}>
         {DESTINATIONS.map(({ routeName, icon }) => (
           <IconButton

@@ -1,5 +1,6 @@
 import { memo, useEffect, useRef } from 'react';
 import type { ScrollView } from 'react-native';
+import { BackupNotice } from '../../components/BackupNotice/BackupNotice';
 import { HistoryChartCard } from '../../components/HistoryChartCard/HistoryChartCard';
 import { findNewEmptyAccount } from '../../domain/accounts/findNewEmptyAccount';
 import { useAppSelector } from '../../hooks/useStore';
@@ -44,6 +45,7 @@ export const ViewPage = memo(function ViewPage({ viewId }: ViewPageProps) {
   return (
     <PageFrame ref={scrollViewRef} headline={<PageHeadline viewId={viewId} />}>
       {newAccount && <NewAccountCard account={newAccount} />}
+      {isEverything && <BackupNotice />}
       {isEverything && !hasAccounts && <EmptyHousehold />}
       {hasHoldings && <ReturnCards viewId={viewId} />}
       <GoalCard viewId={viewId} />
