@@ -1,10 +1,16 @@
 import type { EditContext } from '../../domain/household/changeSet';
+import type { AccountType } from '../../domain/household/entities';
 import type { Household } from '../../domain/household/household';
 import type { PickedFile } from '../../services/FileExchange';
 import { scaleProgress, type ProgressListener } from '../forEachInSlices';
-import { parseImportFile, type ParsedFile } from './parseImportFile';
+import {
+  parseImportFile,
+  type ParsedFile,
+  type ParsedHolding,
+} from './parseImportFile';
 import type { FormatAnswers } from './parseRecord';
-import type { ImportMapping } from './plan/importMapping';
+import type { HoldingChoice, ImportMapping } from './plan/importMapping';
+import { planHoldingImport, type HoldingPlan } from './plan/planHoldingImport';
 import { planImport, type ImportPlan } from './plan/planImport';
 import { proposeMapping } from './plan/proposeMapping';
 import { readImportFile, type ImportFile } from './readImportFile';
@@ -78,4 +84,39 @@ export async function reviseImportPreview(
     context,
   );
   return { file, answers, parsedFile, mapping, plan };
+}
+
+/** One holding's choice, with the type of its account if that is new. */
+export interface HoldingDraft {
+  readonly choice: HoldingChoice;
+  readonly accountType: AccountType | undefined;
+}
+
+export function applyHoldingDraft(
+  mapping: ImportMapping,
+  { source }: ParsedHolding,
+  { choice, accountType }: HoldingDraft,
+): ImportMapping {
+  const choices = new Map(mapping.choices).set(source.key, choice);
+  const newAccounts = new Map(mapping.newAccounts);
+  const account = newAccounts.get(choice.accountId);
+  if (account && accountType) {
+    newAccounts.set(account.id, { ...account, type: accountType });
+  }
+  return { ...mapping, choices, newAccounts };
+}
+
+/** Plans one holding at once, to show what a draft would give. */
+export function previewHoldingDraft(
+  { mapping, parsedFile }: ImportPreview,
+  parsed: ParsedHolding,
+  draft: HoldingDraft,
+  context: ImportContext,
+): HoldingPlan {
+  const { newAccounts } = applyHoldingDraft(mapping, parsed, draft);
+  return planHoldingImport(parsed, draft.choice, newAccounts, {
+    ...context,
+    listsAllCashFlows: parsedFile.listsAllCashFlows,
+    allocateId: id => id ?? context.generateId(),
+  });
 }

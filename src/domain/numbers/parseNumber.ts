@@ -12,10 +12,14 @@ const CURRENCY_WORDS = [...getCurrencyCodes(), ...CURRENCY_ABBREVIATIONS];
 const CURRENCY = `[A-Z]{0,2}[${CURRENCY_SIGNS}]|(?:${CURRENCY_WORDS.join('|')})\\.?`;
 
 const PLAIN_NUMBER = /^-?[\d.,']+$/;
-const CURRENCY_AFFIX = new RegExp(
-  `^([+-]?)(?:${CURRENCY})|(?:${CURRENCY})$`,
-  'gi',
-);
+const CURRENCY_PREFIX = new RegExp(`^([+-]?)(?:${CURRENCY})`, 'i');
+const WHOLE_CURRENCY = new RegExp(`^(?:${CURRENCY})$`, 'i');
+const TEXT_SUFFIX = /[^\d.,'()-]{1,4}\.?$/;
+
+/** Is true for a currency sign, code or abbreviation alone. */
+export function isCurrency(text: string): boolean {
+  return WHOLE_CURRENCY.test(text);
+}
 
 /** Leaves an optional minus, ASCII digits and the marks `.`, `,` and `'`. */
 export function stripNumberDecoration(text: string): string {
@@ -27,7 +31,8 @@ export function stripNumberDecoration(text: string): string {
     .replace(/[\s\u200E\u200F]/g, '')
     .replace(/[−–]/g, '-')
     .replace(/’/g, "'")
-    .replace(CURRENCY_AFFIX, '$1')
+    .replace(CURRENCY_PREFIX, '$1')
+    .replace(TEXT_SUFFIX, suffix => (isCurrency(suffix) ? '' : suffix))
     .replace(/^\+/, '');
 }
 
@@ -40,6 +45,9 @@ function isWellGrouped(integerPart: string, groupingMark: string): boolean {
 
 function removeGrouping(number: string, separators: NumberSeparators): string {
   const groupingMark = separators.groupingSeparator.replace('’', "'");
+  if (!number.includes(groupingMark)) {
+    return number;
+  }
   const [integerPart = ''] = number.split(separators.decimalSeparator);
   return isWellGrouped(integerPart, groupingMark)
     ? integerPart.split(groupingMark).join('') +

@@ -1,1 +1,6 @@
-export const csvScreens = <></>;
+import { ImportScreen } from '../../screens/Import/ImportScreen';
+import { Stack } from '../Stack';
+
+export const csvScreens = (
+  <Stack.Screen name="Import" component={ImportScreen} />
+);

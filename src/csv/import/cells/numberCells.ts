@@ -1,5 +1,9 @@
-import type { DecimalString } from '../../../domain/numbers/money';
 import {
+  ExactDecimal,
+  type DecimalString,
+} from '../../../domain/numbers/money';
+import {
+  isCurrency,
   parseNumber,
   stripNumberDecoration,
 } from '../../../domain/numbers/parseNumber';
@@ -7,7 +11,10 @@ import {
 export type DecimalMark = '.' | ',';
 
 /** Spreadsheets write a dash, with or without a currency sign, for no value. */
-const PLACEHOLDER = /^([-—]*|n\/?a|n\.a\.)$/i;
+const PLACEHOLDER = /^([-—]+|n\/?a|n\.a\.)$/i;
+
+/** How a spreadsheet saves a very large or very small number. */
+const EXPONENT_NOTATION = /^-?\d([.,]\d+)?e[+-]\d{1,2}$/i;
 
 /** Leaves an optional leading minus, digits and marks, if `cell` is a number. */
 function normalizeNumberCell(cell: string): string {
@@ -24,7 +31,11 @@ function normalizeNumberCell(cell: string): string {
 }
 
 export function isBlankNumberCell(cell: string): boolean {
-  return cell === '' || PLACEHOLDER.test(stripNumberDecoration(cell));
+  return (
+    cell === '' ||
+    isCurrency(cell) ||
+    PLACEHOLDER.test(stripNumberDecoration(cell))
+  );
 }
 
 export function getOtherMark(mark: DecimalMark): DecimalMark {
@@ -70,6 +81,9 @@ export function parseNumberCell(
   cell: string,
   columnMark: DecimalMark,
 ): DecimalString | null {
+  if (EXPONENT_NOTATION.test(cell)) {
+    return new ExactDecimal(cell.replace(',', '.')).toFixed();
+  }
   const number = normalizeNumberCell(cell);
   const evidence = inspectNumber(number);
   return parseWithMark(

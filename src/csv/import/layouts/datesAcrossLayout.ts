@@ -1,5 +1,5 @@
 import { isDateLike } from '../cells/dateCells';
-import { isBlankNumberCell, isNumberCell } from '../cells/numberCells';
+import { isBlankNumberCell } from '../cells/numberCells';
 import type { TableRow } from '../readTable';
 import { findFieldIndexes, getColumnName } from './headings';
 import { createKeyNumberer, hasExtraCells, type Layout } from './layout';
@@ -80,7 +80,7 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       return;
     }
     const isValueCell = (cell: string, index: number) =>
-      dateFlags[index] && (isNumberCell(cell) || cell.startsWith('#'));
+      dateFlags[index] && /[\d０-９#]/.test(cell);
     if (!cells.some(isValueCell)) {
       return;
     }

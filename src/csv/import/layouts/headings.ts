@@ -1,5 +1,5 @@
+import { isCurrency } from '../../../domain/numbers/parseNumber';
 import { EXPORT_HEADINGS, type ExportColumn } from '../../recordColumns';
-import { isBlankNumberCell } from '../cells/numberCells';
 import { toNameKey } from '../names';
 
 /** `type` is an account type or a record type; each cell decides. */
@@ -33,7 +33,7 @@ export function toHeadingKey(heading: string): string {
   return toNameKey(heading)
     .replace(/[([].*[)\]]/, '')
     .split(/[\s_.:-]+/)
-    .filter(word => word !== 'in' && !isBlankNumberCell(word))
+    .filter(word => word !== 'in' && !isCurrency(word))
     .join('');
 }
 

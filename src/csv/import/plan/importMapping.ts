@@ -13,6 +13,8 @@ export interface HoldingChoice {
   /** Undefined means the default of the account's type. */
   readonly isCashBalance: boolean | undefined;
   readonly totalPaidIn: Cents | undefined;
+  /** The proposed account. It stays on offer after the user picks another. */
+  readonly defaultAccountId: string;
 }
 
 export interface ImportMapping {

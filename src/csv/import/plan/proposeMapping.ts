@@ -102,6 +102,7 @@ export async function proposeMapping(
       ownerPersonId: getOwnerId(source) ?? null,
       isCashBalance: source.isCashBalance,
       totalPaidIn: undefined,
+      defaultAccountId: accountId,
     });
   }
   return { choices, newAccounts, newPeople };

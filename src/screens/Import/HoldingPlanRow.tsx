@@ -1,0 +1,72 @@
+import { AccountTypeTile } from '../../components/AccountTypeTile/AccountTypeTile';
+import { IconTile } from '../../components/IconTile/IconTile';
+import { JOINT_OWNER } from '../../components/Owner/useOwner';
+import { Row } from '../../components/Row/Row';
+import type { HoldingPlan } from '../../csv/import/plan/planHoldingImport';
+import { calculateSummary } from '../../domain/figures/summary';
+import {
+  ACCOUNT_TYPE_LABELS,
+  formatCount,
+} from '../../domain/formatting/textFormatters';
+import type { Person } from '../../domain/household/entities';
+import { findById, hasMultiplePeople } from '../../domain/household/household';
+import { useFormatters } from '../../hooks/useFormatters';
+import { getSignColor } from '../../styles/theme';
+
+interface HoldingPlanRowProps {
+  plan: HoldingPlan;
+  /** Stored people, and those that the import adds. */
+  people: readonly Person[];
+  onPress: () => void;
+}
+
+function describeTarget(
+  { parsed, target, valuationCount }: HoldingPlan,
+  people: readonly Person[],
+): string {
+  const { holding, account, isNew } = target;
+  const owner = findById(people, holding.ownerPersonId) ?? JOINT_OWNER;
+  const accountParts = [
+    account.name !== parsed.source.name && account.name,
+    ACCOUNT_TYPE_LABELS[account.type].singular,
+    hasMultiplePeople(people) && owner.name,
+  ];
+  const storedName =
+    holding.name === parsed.source.name ? 'your holding' : holding.name;
+  const statusParts = [
+    isNew ? 'New' : `Adds to ${storedName}`,
+    holding.archived && 'Closed',
+    formatCount(valuationCount, 'value'),
+  ];
+  return [accountParts, statusParts]
+    .map(parts => [...new Set(parts)].filter(Boolean).join(' · '))
+    .join('\n');
+}
+
+export function HoldingPlanRow({ plan, people, onPress }: HoldingPlanRowProps) {
+  const { formatMoney, formatSignedMoney } = useFormatters();
+  const { name } = plan.parsed.source;
+  if (!plan.choice.isIncluded) {
+    return (
+      <Row
+        leading={<IconTile icon="ban" />}
+        title={name}
+        titleColor="textSecondary"
+        value="Left out"
+        onPress={onPress}
+      />
+    );
+  }
+  const { total, gain, hasInvestments } = calculateSummary([plan.figures]);
+  return (
+    <Row
+      leading={<AccountTypeTile type={plan.target.account.type} />}
+      title={name}
+      subtitle={describeTarget(plan, people)}
+      amount={formatMoney(total)}
+      detail={hasInvestments ? `${formatSignedMoney(gain)} gain` : undefined}
+      detailColor={getSignColor(gain)}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,70 @@
+import { Chip, ChipGroup } from '../../components/Chip/Chip';
+import { Field } from '../../components/Field/Field';
+import { PickerField } from '../../components/Field/PickerField';
+import { OwnerPicker } from '../../components/Owner/OwnerPicker';
+import { SwitchRow } from '../../components/Row/SwitchRow';
+import type { HoldingTarget } from '../../csv/import/plan/holdingTarget';
+import type { HoldingChoice } from '../../csv/import/plan/importMapping';
+import { ACCOUNT_TYPE_LABELS } from '../../domain/formatting/textFormatters';
+import { canBeCashBalance } from '../../domain/holdings/planHolding';
+import {
+  ACCOUNT_TYPES,
+  type AccountType,
+  type Person,
+} from '../../domain/household/entities';
+import { ACCOUNT_TYPE_TINTS } from '../../styles/theme';
+
+interface NewHoldingFieldsProps {
+  target: HoldingTarget;
+  isAccountNew: boolean;
+  people: readonly Person[];
+  onChange: (patch: Partial<HoldingChoice>) => void;
+  onAccountTypeChange: (type: AccountType) => void;
+  onChooseAccount: () => void;
+}
+
+export function NewHoldingFields({
+  target: { holding, account },
+  isAccountNew,
+  people,
+  onChange,
+  onAccountTypeChange,
+  onChooseAccount,
+}: NewHoldingFieldsProps) {
+  return (
+    <>
+      <PickerField
+        label="Account"
+        text={isAccountNew ? `${account.name} (new)` : account.name}
+        onPress={onChooseAccount}
+      />
+      {isAccountNew && (
+        <Field label="Account type">
+          <ChipGroup>
+            {ACCOUNT_TYPES.map(type => (
+              <Chip
+                key={type}
+                label={ACCOUNT_TYPE_LABELS[type].singular}
+                dotColor={ACCOUNT_TYPE_TINTS[type]}
+                isSelected={type === account.type}
+                onPress={() => onAccountTypeChange(type)}
+              />
+            ))}
+          </ChipGroup>
+        </Field>
+      )}
+      <OwnerPicker
+        people={people}
+        value={holding.ownerPersonId}
+        onChange={ownerPersonId => onChange({ ownerPersonId })}
+      />
+      {canBeCashBalance(account, holding.mode) && (
+        <SwitchRow
+          title="Everyday cash: changes are money in or out, not gain"
+          isOn={holding.isCashBalance}
+          onChange={isCashBalance => onChange({ isCashBalance })}
+        />
+      )}
+    </>
+  );
+}
