@@ -1,5 +1,8 @@
 import { useState } from 'react';
-import { getHoldingKind, type HoldingKind } from '../domain/figures/holdingKind';
+import {
+  getHoldingKind,
+  type HoldingKind,
+} from '../domain/figures/holdingKind';
 import type { SchemaContext } from '../domain/forms/holdingSchemas';
 import { requireChangeSet, type HoldingPlan } from '../domain/holdings/refusal';
 import type { Holding } from '../domain/household/entities';
@@ -38,7 +41,10 @@ export function useHoldingSnapshot(holdingId: string): HoldingSnapshot {
 }
 
 export function useSchemaContext(): SchemaContext {
-  return { separators: useServices().region, today: useAppSelector(selectToday) };
+  return {
+    separators: useServices().region,
+    today: useAppSelector(selectToday),
+  };
 }
 
 /** Returns a function that saves a plan that is known not to refuse. */

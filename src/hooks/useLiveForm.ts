@@ -12,10 +12,10 @@ type ObjectSchema<Input, Output> = z.ZodType<Output, Input> & {
 };
 
 /** A form that parses its input on every keystroke, for a live result. */
-export function useLiveForm<Input extends FieldValues, Output extends FieldValues>(
-  schema: ObjectSchema<Input, Output>,
-  defaultValues: DefaultValues<Input>,
-) {
+export function useLiveForm<
+  Input extends FieldValues,
+  Output extends FieldValues,
+>(schema: ObjectSchema<Input, Output>, defaultValues: DefaultValues<Input>) {
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,

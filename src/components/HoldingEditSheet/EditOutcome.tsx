@@ -29,7 +29,9 @@ export function EditOutcome({
   const today = useAppSelector(selectToday);
 
   if (result && isRefusal(result)) {
-    return <Notice tone="negative" message={describeRefusal(result, formatDate)} />;
+    return (
+      <Notice tone="negative" message={describeRefusal(result, formatDate)} />
+    );
   }
 
   const preview = result && previewEdit(household, holding.id, result, today);
@@ -37,7 +39,9 @@ export function EditOutcome({
   const amount = preview ? formatMoney(preview.value) : '—';
   const gain = preview?.gain ?? null;
   const gainText = `Gain ${gain === null ? '—' : formatSignedMoney(gain)}`;
-  const caption = hasUnansweredQuestion ? 'Answer the question above' : gainText;
+  const caption = hasUnansweredQuestion
+    ? 'Answer the question above'
+    : gainText;
   const hasCaption = kind === 'investment';
 
   return (

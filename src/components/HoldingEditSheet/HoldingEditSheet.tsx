@@ -1,8 +1,15 @@
 import type { ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import { isRefusal, type HoldingPlan } from '../../domain/holdings/refusal';
-import { useCommitPlan, type HoldingSnapshot } from '../../hooks/useHoldingEdit';
+import {
+  useCommitPlan,
+  type HoldingSnapshot,
+} from '../../hooks/useHoldingEdit';
 import { useServices } from '../../hooks/useServices';
 import { createEditContext } from '../../store/createEditContext';
 import { Button } from '../Button/Button';

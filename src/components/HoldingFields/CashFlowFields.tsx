@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
-import { FormDateField, FormNumberField, FormTextField } from '../Field/formFields';
+import {
+  FormDateField,
+  FormNumberField,
+  FormTextField,
+} from '../Field/formFields';
 import { SegmentedControl } from '../SegmentedControl/SegmentedControl';
 
 const DIRECTIONS = [
@@ -23,18 +27,41 @@ interface CashFlowFieldsProps {
   children?: ReactNode;
 }
 
-export function CashFlowFields({ hasDirection = true, autoFocus, amountHint, children }: CashFlowFieldsProps) {
+export function CashFlowFields({
+  hasDirection = true,
+  autoFocus,
+  amountHint,
+  children,
+}: CashFlowFieldsProps) {
   const { control } = useFormContext<CashFlowValues>();
   const { field: direction } = useController({ control, name: 'direction' });
   return (
     <>
       {hasDirection && (
-        <SegmentedControl label="Direction" options={DIRECTIONS} value={direction.value} onChange={direction.onChange} />
+        <SegmentedControl
+          label="Direction"
+          options={DIRECTIONS}
+          value={direction.value}
+          onChange={direction.onChange}
+        />
       )}
-      <FormNumberField control={control} name="amount" label="Amount" kind="money" hint={amountHint} autoFocus={autoFocus} />
+      <FormNumberField
+        control={control}
+        name="amount"
+        label="Amount"
+        kind="money"
+        hint={amountHint}
+        autoFocus={autoFocus}
+      />
       {children}
       <FormDateField control={control} name="date" label="Date" />
-      <FormTextField control={control} name="note" label="Note" isOptional returnKeyType="done" />
+      <FormTextField
+        control={control}
+        name="note"
+        label="Note"
+        isOptional
+        returnKeyType="done"
+      />
     </>
   );
 }

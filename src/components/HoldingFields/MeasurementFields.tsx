@@ -60,7 +60,9 @@ export function MeasurementFields({
       label="Units"
       kind="units"
       returnKeyType={isUnitsFirst ? 'next' : 'done'}
-      onSubmitEditing={isUnitsFirst ? () => setFocus('priceOrValue') : undefined}
+      onSubmitEditing={
+        isUnitsFirst ? () => setFocus('priceOrValue') : undefined
+      }
     />
   );
   return (

@@ -19,8 +19,10 @@ function useOverride<Value>(name: string) {
   return { override, field, fieldState, formState };
 }
 
-interface SuggestedNumberFieldProps
-  extends Omit<NumberFieldProps, 'value' | 'onChangeText'> {
+interface SuggestedNumberFieldProps extends Omit<
+  NumberFieldProps,
+  'value' | 'onChangeText'
+> {
   name: string;
   suggestion?: DecimalString;
 }
@@ -32,7 +34,9 @@ export function SuggestedNumberField({
 }: SuggestedNumberFieldProps) {
   const { formatFieldNumber } = useFormatters();
   const { override, field, fieldState } = useOverride<string>(name);
-  const suggestedText = suggestion ? formatFieldNumber(suggestion, fieldProps.kind) : '';
+  const suggestedText = suggestion
+    ? formatFieldNumber(suggestion, fieldProps.kind)
+    : '';
   return (
     <NumberField
       ref={field.ref}
@@ -51,9 +55,19 @@ interface SuggestedSwitchProps {
   suggestion: boolean;
 }
 
-export function SuggestedSwitch({ name, suggestion, ...texts }: SuggestedSwitchProps) {
+export function SuggestedSwitch({
+  name,
+  suggestion,
+  ...texts
+}: SuggestedSwitchProps) {
   const { override, field } = useOverride<boolean>(name);
-  return <SwitchRow isOn={override ?? suggestion} onChange={field.onChange} {...texts} />;
+  return (
+    <SwitchRow
+      isOn={override ?? suggestion}
+      onChange={field.onChange}
+      {...texts}
+    />
+  );
 }
 
 interface SuggestedAnswerProps {
@@ -78,8 +92,16 @@ export function SuggestedAnswer({
   return (
     <Field label={question} error={isMissing ? 'Choose an answer.' : undefined}>
       <RowGroup variant="plain">
-        <OptionRow title={yesLabel} isSelected={answer === true} onPress={() => field.onChange(true)} />
-        <OptionRow title={noLabel} isSelected={answer === false} onPress={() => field.onChange(false)} />
+        <OptionRow
+          title={yesLabel}
+          isSelected={answer === true}
+          onPress={() => field.onChange(true)}
+        />
+        <OptionRow
+          title={noLabel}
+          isSelected={answer === false}
+          onPress={() => field.onChange(false)}
+        />
       </RowGroup>
     </Field>
   );

@@ -1,4 +1,7 @@
-import type { LaterUnitsQuestion, UnitChange } from '../../domain/holdings/unitChange';
+import type {
+  LaterUnitsQuestion,
+  UnitChange,
+} from '../../domain/holdings/unitChange';
 import {
   fromCents,
   getAbsoluteCents,
@@ -45,7 +48,11 @@ export function TradeAmountField({
           ? 'Recorded as money paid in, so it is not counted as gain.'
           : 'Recorded as money taken out, so it is not counted as a loss.'
       }
-      suggestion={suggestion === undefined ? undefined : fromCents(getAbsoluteCents(suggestion))}
+      suggestion={
+        suggestion === undefined
+          ? undefined
+          : fromCents(getAbsoluteCents(suggestion))
+      }
     />
   );
 }

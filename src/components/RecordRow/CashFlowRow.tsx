@@ -15,12 +15,19 @@ interface CashFlowRowProps {
 }
 
 /** Unit counts are derived, not stored in the note, so Hide amounts covers them. */
-function describePurpose(formatters: Formatters, history: HoldingHistory, cashFlow: CashFlow): string | null {
+function describePurpose(
+  formatters: Formatters,
+  history: HoldingHistory,
+  cashFlow: CashFlow,
+): string | null {
   if (cashFlow.isInitialContribution) {
     return 'Initial contribution';
   }
   const change = findCashFlowUnitChange(history, cashFlow);
-  return change && `${change.isIncrease ? 'Bought' : 'Sold'} ${describeUnitCount(formatters, change.unitCount)}`;
+  return (
+    change &&
+    `${change.isIncrease ? 'Bought' : 'Sold'} ${describeUnitCount(formatters, change.unitCount)}`
+  );
 }
 
 export function CashFlowRow({ cashFlow, history, onPress }: CashFlowRowProps) {
@@ -29,7 +36,9 @@ export function CashFlowRow({ cashFlow, history, onPress }: CashFlowRowProps) {
   const cents = toCents(cashFlow.amount);
   const title = cents < 0n ? 'Taken out' : 'Paid in';
   const amount = formatters.formatSignedMoney(cents);
-  const remarks = [describePurpose(formatters, history, cashFlow), note].filter(Boolean);
+  const remarks = [describePurpose(formatters, history, cashFlow), note].filter(
+    Boolean,
+  );
 
   return (
     <Row
@@ -37,7 +46,12 @@ export function CashFlowRow({ cashFlow, history, onPress }: CashFlowRowProps) {
       title={title}
       subtitle={[getYear(date), ...remarks].join(' · ')}
       amount={amount}
-      accessibilityLabel={[formatters.formatDate(date), title, amount, ...remarks].join(', ')}
+      accessibilityLabel={[
+        formatters.formatDate(date),
+        title,
+        amount,
+        ...remarks,
+      ].join(', ')}
       onPress={onPress}
     />
   );

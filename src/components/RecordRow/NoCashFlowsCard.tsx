@@ -5,7 +5,8 @@ export function NoCashFlowsCard() {
   return (
     <Card>
       <AppText color="textSecondary">
-        Nothing is recorded as paid in, so the whole value counts as gain. Add a contribution to change that.
+        Nothing is recorded as paid in, so the whole value counts as gain. Add a
+        contribution to change that.
       </AppText>
     </Card>
   );

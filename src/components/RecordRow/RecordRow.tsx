@@ -20,10 +20,20 @@ interface RecordRowProps {
   onEdit?: (record: HoldingRecord) => void;
 }
 
-export const RecordRow = memo(function RecordRowView({ record, history, kind, onEdit }: RecordRowProps) {
+export const RecordRow = memo(function RecordRowView({
+  record,
+  history,
+  kind,
+  onEdit,
+}: RecordRowProps) {
   const handlePress = onEdit && (() => onEdit(record));
   return 'value' in record ? (
-    <ValuationRow valuation={record} history={history} kind={kind} onPress={handlePress} />
+    <ValuationRow
+      valuation={record}
+      history={history}
+      kind={kind}
+      onPress={handlePress}
+    />
   ) : (
     <CashFlowRow cashFlow={record} history={history} onPress={handlePress} />
   );

@@ -16,13 +16,27 @@ interface ValuationRowProps {
   onPress?: () => void;
 }
 
-export function ValuationRow({ valuation, history, kind, onPress }: ValuationRowProps) {
-  const { formatDate, formatMoney, formatPrice, formatSignedMoney, formatUnits } = useFormatters();
+export function ValuationRow({
+  valuation,
+  history,
+  kind,
+  onPress,
+}: ValuationRowProps) {
+  const {
+    formatDate,
+    formatMoney,
+    formatPrice,
+    formatSignedMoney,
+    formatUnits,
+  } = useFormatters();
   const { date, units, price, value } = valuation;
   const change = calculateValueChange(history, valuation);
   const isLoan = kind === 'loan';
   const plainTitle = isLoan ? 'Owed' : 'Value';
-  const title = units && price ? `${formatUnits(units)} × ${formatPrice(price)}` : plainTitle;
+  const title =
+    units && price
+      ? `${formatUnits(units)} × ${formatPrice(price)}`
+      : plainTitle;
   const amount = formatMoney(toCents(value));
   const detail = change === null ? 'First value' : formatSignedMoney(change);
   // Owing less is an improvement.
@@ -30,7 +44,12 @@ export function ValuationRow({ valuation, history, kind, onPress }: ValuationRow
 
   return (
     <Row
-      leading={<DateTile date={date} isHighlighted={valuation === history.valuations.at(-1)} />}
+      leading={
+        <DateTile
+          date={date}
+          isHighlighted={valuation === history.valuations.at(-1)}
+        />
+      }
       title={title}
       subtitle={String(getYear(date))}
       amount={amount}

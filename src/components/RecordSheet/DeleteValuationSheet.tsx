@@ -23,16 +23,26 @@ interface DeleteValuationSheetProps {
   onClose: () => void;
 }
 
-export function DeleteValuationSheet({ valuation, onClose }: DeleteValuationSheetProps) {
+export function DeleteValuationSheet({
+  valuation,
+  onClose,
+}: DeleteValuationSheetProps) {
   const { formatDate, formatMoney, formatSignedMoney } = useFormatters();
   const snapshot = useHoldingSnapshot(valuation.holdingId);
-  const { form, validFields: answers } = useLiveForm(valuationDeletionSchema, {});
+  const { form, validFields: answers } = useLiveForm(
+    valuationDeletionSchema,
+    {},
+  );
   const { cashFlows, suggestsDeletingCashFlows, laterUnitsQuestion } =
     getValuationDeletionFacts(snapshot.household, valuation);
 
   if (isLastValuation(snapshot.history, valuation)) {
     return (
-      <Sheet title="This value can’t be deleted" onClose={onClose} hasCloseButton={false} footer={<Button label="OK" onPress={onClose} />}>
+      <Sheet
+        title="This value can’t be deleted"
+        onClose={onClose}
+        hasCloseButton={false}
+        footer={<Button label="OK" onPress={onClose} />}>
         <AppText color="textSecondary">
           {describeRefusal({ reason: 'lastValuation' }, formatDate)}
         </AppText>
@@ -45,8 +55,13 @@ export function DeleteValuationSheet({ valuation, onClose }: DeleteValuationShee
       title="Delete this value?"
       form={form}
       snapshot={snapshot}
-      plan={household => planValuationDeletion(household, { valuation, ...answers })}
-      hasUnansweredQuestion={isAnswerMissing(laterUnitsQuestion, answers.updatesLaterUnits)}
+      plan={household =>
+        planValuationDeletion(household, { valuation, ...answers })
+      }
+      hasUnansweredQuestion={isAnswerMissing(
+        laterUnitsQuestion,
+        answers.updatesLaterUnits,
+      )}
       saveLabel="Delete"
       savedMessage="Value deleted"
       isDestructive
@@ -58,7 +73,9 @@ export function DeleteValuationSheet({ valuation, onClose }: DeleteValuationShee
         <SuggestedSwitch
           name="deletesCashFlows"
           title={`Delete that day’s ${cashFlows.length === 1 ? 'payment' : 'payments'} too`}
-          subtitle={cashFlows.map(({ amount }) => formatSignedMoney(toCents(amount))).join(' · ')}
+          subtitle={cashFlows
+            .map(({ amount }) => formatSignedMoney(toCents(amount)))
+            .join(' · ')}
           suggestion={suggestsDeletingCashFlows}
         />
       )}

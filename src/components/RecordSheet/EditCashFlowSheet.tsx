@@ -1,10 +1,21 @@
 import { createCashFlowSchema } from '../../domain/forms/holdingSchemas';
-import { planCashFlowDeletion, planCashFlowEdit } from '../../domain/holdings/planCashFlow';
+import {
+  planCashFlowDeletion,
+  planCashFlowEdit,
+} from '../../domain/holdings/planCashFlow';
 import { toCashFlowAmount } from '../../domain/holdings/records';
 import type { CashFlow } from '../../domain/household/entities';
-import { fromCents, getAbsoluteCents, toCents } from '../../domain/numbers/money';
+import {
+  fromCents,
+  getAbsoluteCents,
+  toCents,
+} from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useCommitPlan, useHoldingSnapshot, useSchemaContext } from '../../hooks/useHoldingEdit';
+import {
+  useCommitPlan,
+  useHoldingSnapshot,
+  useSchemaContext,
+} from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
 import { Button } from '../Button/Button';
 import { HoldingEditSheet } from '../HoldingEditSheet/HoldingEditSheet';
@@ -15,19 +26,28 @@ interface EditCashFlowSheetProps {
   onClose: () => void;
 }
 
-export function EditCashFlowSheet({ cashFlow, onClose }: EditCashFlowSheetProps) {
+export function EditCashFlowSheet({
+  cashFlow,
+  onClose,
+}: EditCashFlowSheetProps) {
   const { formatFieldNumber } = useFormatters();
   const commitPlan = useCommitPlan();
   const snapshot = useHoldingSnapshot(cashFlow.holdingId);
   const storedAmount = toCents(cashFlow.amount);
   const isWithdrawal = storedAmount < 0n;
   const recordName = isWithdrawal ? 'Withdrawal' : 'Contribution';
-  const { form, values } = useLiveForm(createCashFlowSchema(useSchemaContext()), {
-    direction: isWithdrawal ? 'out' : 'in',
-    amount: formatFieldNumber(fromCents(getAbsoluteCents(storedAmount)), 'money'),
-    date: cashFlow.date,
-    note: cashFlow.note ?? '',
-  });
+  const { form, values } = useLiveForm(
+    createCashFlowSchema(useSchemaContext()),
+    {
+      direction: isWithdrawal ? 'out' : 'in',
+      amount: formatFieldNumber(
+        fromCents(getAbsoluteCents(storedAmount)),
+        'money',
+      ),
+      date: cashFlow.date,
+      note: cashFlow.note ?? '',
+    },
+  );
   const input = values && {
     ...values,
     cashFlow,
@@ -49,14 +69,21 @@ export function EditCashFlowSheet({ cashFlow, onClose }: EditCashFlowSheetProps)
       title={`Edit ${recordName.toLowerCase()}`}
       form={form}
       snapshot={snapshot}
-      plan={input && ((household, context) => planCashFlowEdit(household, input, context))}
+      plan={
+        input &&
+        ((household, context) => planCashFlowEdit(household, input, context))
+      }
       savedMessage={`${recordName} saved`}
       onClose={onClose}>
       <CashFlowFields
         hasDirection={!cashFlow.isInitialContribution}
         amountHint="Changing or deleting this changes the gain, not the value."
       />
-      <Button label={`Delete this ${recordName.toLowerCase()}`} variant="destructiveText" onPress={handleDelete} />
+      <Button
+        label={`Delete this ${recordName.toLowerCase()}`}
+        variant="destructiveText"
+        onPress={handleDelete}
+      />
     </HoldingEditSheet>
   );
 }

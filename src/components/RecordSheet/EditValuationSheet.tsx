@@ -4,18 +4,30 @@ import {
   planValuationEdit,
   type ValuationEditInput,
 } from '../../domain/holdings/planValuationEdit';
-import { isAnswerMissing, toTradeAmount } from '../../domain/holdings/unitChange';
+import {
+  isAnswerMissing,
+  toTradeAmount,
+} from '../../domain/holdings/unitChange';
 import type { Valuation } from '../../domain/household/entities';
 import { toCents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHoldingSnapshot, useSchemaContext } from '../../hooks/useHoldingEdit';
+import {
+  useHoldingSnapshot,
+  useSchemaContext,
+} from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
 import { Button } from '../Button/Button';
 import { FormDateField } from '../Field/formFields';
 import { HoldingEditSheet } from '../HoldingEditSheet/HoldingEditSheet';
-import { MeasurementFields, toMeasurementValues } from '../HoldingFields/MeasurementFields';
+import {
+  MeasurementFields,
+  toMeasurementValues,
+} from '../HoldingFields/MeasurementFields';
 import { SuggestedSwitch } from '../HoldingFields/suggestedFields';
-import { LaterUnitsField, TradeAmountField } from '../HoldingFields/unitChangeFields';
+import {
+  LaterUnitsField,
+  TradeAmountField,
+} from '../HoldingFields/unitChangeFields';
 
 interface EditValuationSheetProps {
   valuation: Valuation;
@@ -23,7 +35,11 @@ interface EditValuationSheetProps {
   onClose: () => void;
 }
 
-export function EditValuationSheet({ valuation, onDelete, onClose }: EditValuationSheetProps) {
+export function EditValuationSheet({
+  valuation,
+  onDelete,
+  onClose,
+}: EditValuationSheetProps) {
   const formatters = useFormatters();
   const snapshot = useHoldingSnapshot(valuation.holdingId);
   const hasUnits = valuation.units !== null;
@@ -53,8 +69,14 @@ export function EditValuationSheet({ valuation, onDelete, onClose }: EditValuati
       title="Edit value"
       form={form}
       snapshot={snapshot}
-      plan={input && ((household, context) => planValuationEdit(household, input, context))}
-      hasUnansweredQuestion={isAnswerMissing(laterUnitsQuestion, validFields.updatesLaterUnits)}
+      plan={
+        input &&
+        ((household, context) => planValuationEdit(household, input, context))
+      }
+      hasUnansweredQuestion={isAnswerMissing(
+        laterUnitsQuestion,
+        validFields.updatesLaterUnits,
+      )}
       savedMessage="Value saved"
       onClose={onClose}>
       <FormDateField control={form.control} name="date" label="Date" />
@@ -69,7 +91,11 @@ export function EditValuationSheet({ valuation, onDelete, onClose }: EditValuati
         />
       )}
       {laterUnitsQuestion && <LaterUnitsField question={laterUnitsQuestion} />}
-      <Button label="Delete this value" variant="destructiveText" onPress={onDelete} />
+      <Button
+        label="Delete this value"
+        variant="destructiveText"
+        onPress={onDelete}
+      />
     </HoldingEditSheet>
   );
 }

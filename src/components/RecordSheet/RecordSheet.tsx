@@ -18,6 +18,10 @@ export function RecordSheet({ record, onClose }: RecordSheetProps) {
   return isDeleting ? (
     <DeleteValuationSheet valuation={record} onClose={onClose} />
   ) : (
-    <EditValuationSheet valuation={record} onDelete={() => setIsDeleting(true)} onClose={onClose} />
+    <EditValuationSheet
+      valuation={record}
+      onDelete={() => setIsDeleting(true)}
+      onClose={onClose}
+    />
   );
 }

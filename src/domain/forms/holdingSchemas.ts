@@ -37,30 +37,49 @@ function createPriceSchema({ separators }: SchemaContext) {
 }
 
 /** Without units, `priceOrValue` is the value and `units` reads as null. */
-export function createMeasurementSchema(context: SchemaContext, hasUnits: boolean) {
+export function createMeasurementSchema(
+  context: SchemaContext,
+  hasUnits: boolean,
+) {
   const { separators } = context;
   return z.object({
     priceOrValue: hasUnits
       ? createPriceSchema(context)
-      : createNumberSchema({ kind: 'money', separators, requiredMessage: 'Enter an amount.' }),
+      : createNumberSchema({
+          kind: 'money',
+          separators,
+          requiredMessage: 'Enter an amount.',
+        }),
     units: hasUnits
-      ? createNumberSchema({ kind: 'units', separators, requiredMessage: 'Enter the units.' })
+      ? createNumberSchema({
+          kind: 'units',
+          separators,
+          requiredMessage: 'Enter the units.',
+        })
       : z.string().transform(() => null),
   });
 }
 
 export const holdingDetailsSchema = z.object({
   accountId: z.string(),
-  name: createRequiredTextSchema(MAX_TEXT_LENGTH, 'Enter a name for this holding.'),
+  name: createRequiredTextSchema(
+    MAX_TEXT_LENGTH,
+    'Enter a name for this holding.',
+  ),
   symbol: createOptionalTextSchema(MAX_TEXT_LENGTH),
   ownerPersonId: z.string().nullable(),
   isCashBalance: z.boolean(),
 });
 
-export function createNewHoldingSchema(context: SchemaContext, hasUnits: boolean) {
+export function createNewHoldingSchema(
+  context: SchemaContext,
+  hasUnits: boolean,
+) {
   return holdingDetailsSchema.extend({
     ...createMeasurementSchema(context, hasUnits).shape,
-    initialContribution: createAmountSchema(context).transform(toCents).optional(),
+    initialContribution: createAmountSchema(context)
+      .transform(toCents)
+      .optional(),
   });
 }
 
@@ -72,14 +91,20 @@ function createValuationSchema(context: SchemaContext, hasUnits: boolean) {
   });
 }
 
-export function createValueUpdateSchema(context: SchemaContext, hasUnits: boolean) {
+export function createValueUpdateSchema(
+  context: SchemaContext,
+  hasUnits: boolean,
+) {
   return createValuationSchema(context, hasUnits).extend({
     totalPaidIn: createAmountSchema(context).transform(toCents).optional(),
     isAllGrowth: answerSchema,
   });
 }
 
-export function createValuationEditSchema(context: SchemaContext, hasUnits: boolean) {
+export function createValuationEditSchema(
+  context: SchemaContext,
+  hasUnits: boolean,
+) {
   return createValuationSchema(context, hasUnits).extend({
     correctsInitialContribution: answerSchema,
   });
@@ -108,7 +133,10 @@ export function createNewCashFlowSchema(context: SchemaContext) {
   return createCashFlowSchema(context).extend({
     changesValue: answerSchema,
     isInValue: answerSchema,
-    unitCount: createOptionalNumberSchema({ kind: 'units', separators: context.separators }).optional(),
+    unitCount: createOptionalNumberSchema({
+      kind: 'units',
+      separators: context.separators,
+    }).optional(),
     price: createPriceSchema(context).optional(),
   });
 }

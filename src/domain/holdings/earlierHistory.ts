@@ -92,7 +92,10 @@ export function planEarlierContributions(
   }
   const { holdingId } = first;
   const firstValue = toCents(first.value);
-  const total = totalPaidIn === 'allGrowth' ? firstValue : totalPaidIn ?? facts.totalPaidIn;
+  const total =
+    totalPaidIn === 'allGrowth'
+      ? firstValue
+      : (totalPaidIn ?? facts.totalPaidIn);
   const initialAmount = total < firstValue ? total : firstValue;
   const previous = findInitialContribution(history);
   const initialContributions = buildCashFlows(

@@ -1,9 +1,18 @@
 import type { CashFlow, Valuation } from '../household/entities';
-import { getHistory, type HoldingHistory, type Household } from '../household/household';
+import {
+  getHistory,
+  type HoldingHistory,
+  type Household,
+} from '../household/household';
 import { checkAmounts } from './checkAmounts';
 import { ESTIMATED_NOTE } from './earlierHistory';
 import { findRecordedTrade } from './recordedTrade';
-import { calculateValueChange, findValuationBefore, getCashFlowsOn, sumCashFlows } from './records';
+import {
+  calculateValueChange,
+  findValuationBefore,
+  getCashFlowsOn,
+  sumCashFlows,
+} from './records';
 import { checkHoldingOpen, type EditResult } from './refusal';
 import {
   getLaterUnitsQuestion,
@@ -51,8 +60,14 @@ export function getValuationDeletionFacts(
 }
 
 /** Imported history without units cannot replace the last unit count. */
-export function isLastValuation({ valuations }: HoldingHistory, valuation: Valuation): boolean {
-  return !valuations.some(({ id, units }) => id !== valuation.id && (units !== null || valuation.units === null));
+export function isLastValuation(
+  { valuations }: HoldingHistory,
+  valuation: Valuation,
+): boolean {
+  return !valuations.some(
+    ({ id, units }) =>
+      id !== valuation.id && (units !== null || valuation.units === null),
+  );
 }
 
 export function planValuationDeletion(

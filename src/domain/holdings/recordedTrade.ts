@@ -2,7 +2,11 @@ import type { CashFlow, Valuation } from '../household/entities';
 import type { HoldingHistory } from '../household/household';
 import { toCents } from '../numbers/money';
 import { ESTIMATED_NOTE } from './earlierHistory';
-import { findValuationBefore, findValuationOn, getCashFlowsOn } from './records';
+import {
+  findValuationBefore,
+  findValuationOn,
+  getCashFlowsOn,
+} from './records';
 import { getUnitChange, type UnitChange } from './unitChange';
 
 export interface RecordedTrade {
@@ -31,8 +35,13 @@ export function findRecordedTrade(
 }
 
 /** Returns the unit change that `cashFlow` alone paid for, if there is one. */
-export function findCashFlowUnitChange(history: HoldingHistory, cashFlow: CashFlow): UnitChange | null {
+export function findCashFlowUnitChange(
+  history: HoldingHistory,
+  cashFlow: CashFlow,
+): UnitChange | null {
   const valuation = findValuationOn(history, cashFlow.date);
   const trade = valuation && findRecordedTrade(history, valuation);
-  return trade?.cashFlows.every(({ id }) => id === cashFlow.id) ? trade.change : null;
+  return trade?.cashFlows.every(({ id }) => id === cashFlow.id)
+    ? trade.change
+    : null;
 }

@@ -48,7 +48,10 @@ export function getValuationsAfter(
 }
 
 /** Returns null for the first valuation. */
-export function calculateValueChange(history: HoldingHistory, { date, value }: Valuation): Cents | null {
+export function calculateValueChange(
+  history: HoldingHistory,
+  { date, value }: Valuation,
+): Cents | null {
   const previous = findValuationBefore(history, date);
   return previous ? toCents(value) - toCents(previous.value) : null;
 }
@@ -70,7 +73,10 @@ export function getCashFlowsOn(
 }
 
 /** Forms take an amount without a sign, because keypads have no minus. */
-export function toCashFlowAmount(magnitude: DecimalString, isPaidIn: boolean): Cents {
+export function toCashFlowAmount(
+  magnitude: DecimalString,
+  isPaidIn: boolean,
+): Cents {
   return isPaidIn ? toCents(magnitude) : -toCents(magnitude);
 }
 

@@ -23,7 +23,10 @@ export interface Refusal {
 
 export type EditResult = ChangeSet | Refusal;
 
-export type HoldingPlan = (household: Household, context: EditContext) => EditResult;
+export type HoldingPlan = (
+  household: Household,
+  context: EditContext,
+) => EditResult;
 
 export function isRefusal(result: EditResult): result is Refusal {
   return 'reason' in result;

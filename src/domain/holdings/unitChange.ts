@@ -7,7 +7,11 @@ import {
   type Cents,
   type DecimalString,
 } from '../numbers/money';
-import { createMeasurement, getValuationsAfter, toCashFlowAmount } from './records';
+import {
+  createMeasurement,
+  getValuationsAfter,
+  toCashFlowAmount,
+} from './records';
 
 export interface UnitChange {
   readonly oldUnits: DecimalString;
@@ -70,7 +74,10 @@ export function calculateTradeAmount(
   );
 }
 
-function suggestAnswer({ units }: Valuation, { oldUnits, newUnits }: UnitChange): boolean | null {
+function suggestAnswer(
+  { units }: Valuation,
+  { oldUnits, newUnits }: UnitChange,
+): boolean | null {
   if (!getUnitChange(units, oldUnits)) {
     return true;
   }
@@ -111,11 +118,19 @@ export function updateLaterUnits(
 }
 
 /** True when the user must choose, because no answer can be suggested. */
-export function isAnswerMissing(question: LaterUnitsQuestion | null, answer: boolean | undefined): boolean {
+export function isAnswerMissing(
+  question: LaterUnitsQuestion | null,
+  answer: boolean | undefined,
+): boolean {
   return question?.suggestedAnswer === null && answer === undefined;
 }
 
 /** Gives a typed amount the sign of its trade. Undefined selects the default. */
-export function toTradeAmount(trade: UnitChange | null, magnitude: DecimalString | undefined): Cents | undefined {
-  return trade && magnitude ? toCashFlowAmount(magnitude, trade.isIncrease) : undefined;
+export function toTradeAmount(
+  trade: UnitChange | null,
+  magnitude: DecimalString | undefined,
+): Cents | undefined {
+  return trade && magnitude
+    ? toCashFlowAmount(magnitude, trade.isIncrease)
+    : undefined;
 }

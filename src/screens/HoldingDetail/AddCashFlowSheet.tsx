@@ -7,14 +7,22 @@ import {
   type CashFlowInput,
 } from '../../domain/holdings/planCashFlow';
 import { toCashFlowAmount } from '../../domain/holdings/records';
-import { useHoldingSnapshot, useSchemaContext } from '../../hooks/useHoldingEdit';
+import {
+  useHoldingSnapshot,
+  useSchemaContext,
+} from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
 import type { HoldingSheetProps } from './holdingSheets';
-import { TradeFields, ValueAnswerField, ValueSwitchField } from './valueEffectFields';
+import {
+  TradeFields,
+  ValueAnswerField,
+  ValueSwitchField,
+} from './valueEffectFields';
 
 const LATER_VALUE_HINTS = {
   valued: 'A later value exists, so the value stays as it is.',
-  units: 'A later value exists, so the value stays as it is. To record units bought or sold on this date, use Update value.',
+  units:
+    'A later value exists, so the value stays as it is. To record units bought or sold on this date, use Update value.',
 };
 
 export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
@@ -27,7 +35,11 @@ export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
   const { mode } = snapshot.holding;
   const date = form.watch('date');
   const isPaidIn = validFields.direction === 'in';
-  const valuation = findAdjustableValuation(snapshot.household, holdingId, date);
+  const valuation = findAdjustableValuation(
+    snapshot.household,
+    holdingId,
+    date,
+  );
   const asksAboutValue = mode === 'valued' && valuation?.date === date;
   const price = values?.price ?? valuation?.price;
   const input: CashFlowInput | undefined = values && {
@@ -35,8 +47,13 @@ export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
     date,
     note: values.note,
     amount: toCashFlowAmount(values.amount, isPaidIn),
-    changesValue: mode === 'valued' && (asksAboutValue ? !values.isInValue : values.changesValue ?? true),
-    trade: values.unitCount && price ? { unitCount: values.unitCount, price } : undefined,
+    changesValue:
+      mode === 'valued' &&
+      (asksAboutValue ? !values.isInValue : (values.changesValue ?? true)),
+    trade:
+      values.unitCount && price
+        ? { unitCount: values.unitCount, price }
+        : undefined,
   };
 
   function renderValueEffect() {
@@ -58,11 +75,19 @@ export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
       title={isPaidIn ? 'Add contribution' : 'Add withdrawal'}
       form={form}
       snapshot={snapshot}
-      plan={input && ((household, context) => planCashFlowCreation(household, input, context))}
-      hasUnansweredQuestion={asksAboutValue && validFields.isInValue === undefined}
+      plan={
+        input &&
+        ((household, context) =>
+          planCashFlowCreation(household, input, context))
+      }
+      hasUnansweredQuestion={
+        asksAboutValue && validFields.isInValue === undefined
+      }
       savedMessage={isPaidIn ? 'Contribution saved' : 'Withdrawal saved'}
       onClose={onClose}>
-      <CashFlowFields autoFocus amountHint={valuation ? undefined : LATER_VALUE_HINTS[mode]}>
+      <CashFlowFields
+        autoFocus
+        amountHint={valuation ? undefined : LATER_VALUE_HINTS[mode]}>
         {renderValueEffect()}
       </CashFlowFields>
     </HoldingEditSheet>

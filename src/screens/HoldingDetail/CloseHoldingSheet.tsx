@@ -4,13 +4,20 @@ import { HoldingEditSheet } from '../../components/HoldingEditSheet/HoldingEditS
 import { SuggestedNumberField } from '../../components/HoldingFields/suggestedFields';
 import type { HoldingKind } from '../../domain/figures/holdingKind';
 import { createClosureSchema } from '../../domain/forms/holdingSchemas';
-import { getLatestRecordDate, planHoldingClosure } from '../../domain/holdings/planClosure';
-import { useHoldingSnapshot, useSchemaContext } from '../../hooks/useHoldingEdit';
+import {
+  getLatestRecordDate,
+  planHoldingClosure,
+} from '../../domain/holdings/planClosure';
+import {
+  useHoldingSnapshot,
+  useSchemaContext,
+} from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
 import type { HoldingSheetProps } from './holdingSheets';
 
 const EXPLANATIONS: Record<HoldingKind, string> = {
-  investment: 'For a holding that you sold or that matured. Its gain and history stay, and you can reopen it.',
+  investment:
+    'For a holding that you sold or that matured. Its gain and history stay, and you can reopen it.',
   cash: 'Its balance becomes zero. Its history stays, and you can reopen it.',
   loan: 'For a loan that is repaid. Its history stays, and you can reopen it.',
 };
@@ -28,12 +35,20 @@ export function CloseHoldingSheet({ holdingId, onClose }: HoldingSheetProps) {
       title="Close holding"
       form={form}
       snapshot={snapshot}
-      plan={input && ((household, context) => planHoldingClosure(household, input, context))}
+      plan={
+        input &&
+        ((household, context) => planHoldingClosure(household, input, context))
+      }
       saveLabel="Close holding"
       savedMessage="Holding closed"
       onClose={onClose}>
       <AppText color="textSecondary">{EXPLANATIONS[snapshot.kind]}</AppText>
-      <FormDateField control={form.control} name="date" label="Date" minimumDate={getLatestRecordDate(snapshot.history)} />
+      <FormDateField
+        control={form.control}
+        name="date"
+        label="Date"
+        minimumDate={getLatestRecordDate(snapshot.history)}
+      />
       {snapshot.kind === 'investment' && (
         <SuggestedNumberField
           name="proceeds"

@@ -1,12 +1,19 @@
 import { Button } from '../../components/Button/Button';
 import { Notice } from '../../components/Notice/Notice';
 import { ConfirmationSheet } from '../../components/Sheet/ConfirmationSheet';
-import { formatCount, formatList } from '../../domain/formatting/textFormatters';
+import {
+  formatCount,
+  formatList,
+} from '../../domain/formatting/textFormatters';
 import { planHoldingDeletion } from '../../domain/holdings/planHolding';
 import { useCommitPlan, useHoldingSnapshot } from '../../hooks/useHoldingEdit';
 import type { HoldingSheetProps } from './holdingSheets';
 
-export function DeleteHoldingSheet({ holdingId, onOpenSheet, onClose }: HoldingSheetProps) {
+export function DeleteHoldingSheet({
+  holdingId,
+  onOpenSheet,
+  onClose,
+}: HoldingSheetProps) {
   const commitPlan = useCommitPlan();
   const { holding, history, kind } = useHoldingSnapshot(holdingId);
   const counts = [formatCount(history.valuations.length, 'value')];
@@ -31,9 +38,17 @@ export function DeleteHoldingSheet({ holdingId, onOpenSheet, onClose }: HoldingS
         <Notice
           tone="neutral"
           icon="box-archive"
-          title={kind === 'loan' ? 'Repaid it?' : 'Sold it, or took the money out?'}
+          title={
+            kind === 'loan' ? 'Repaid it?' : 'Sold it, or took the money out?'
+          }
           message="Close the holding to keep its history."
-          actions={<Button label="Close instead" shape="pill" onPress={() => onOpenSheet('close')} />}
+          actions={
+            <Button
+              label="Close instead"
+              shape="pill"
+              onPress={() => onOpenSheet('close')}
+            />
+          }
         />
       )}
     </ConfirmationSheet>

@@ -1,4 +1,7 @@
-import { SuggestedNumberField, SuggestedSwitch } from '../../components/HoldingFields/suggestedFields';
+import {
+  SuggestedNumberField,
+  SuggestedSwitch,
+} from '../../components/HoldingFields/suggestedFields';
 import type { EarlierHistoryFacts } from '../../domain/holdings/earlierHistory';
 import { fromCents, type Cents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';

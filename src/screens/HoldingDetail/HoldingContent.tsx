@@ -19,7 +19,11 @@ interface HoldingContentProps {
 }
 
 /** Memoised, so that opening a sheet does not render the chart again. */
-export const HoldingContent = memo(function HoldingContentView({ figures, onOpenSheet, onEditRecord }: HoldingContentProps) {
+export const HoldingContent = memo(function HoldingContentView({
+  figures,
+  onOpenSheet,
+  onEditRecord,
+}: HoldingContentProps) {
   const { id, archived } = figures.holding;
   const isInvestment = figures.kind === 'investment';
 
@@ -31,23 +35,56 @@ export const HoldingContent = memo(function HoldingContentView({ figures, onOpen
           icon="box-archive"
           title="This holding is closed"
           message="It stays in your history, and can’t be changed until you reopen it."
-          actions={<Button label="Reopen holding" shape="pill" onPress={() => onOpenSheet('reopen')} />}
+          actions={
+            <Button
+              label="Reopen holding"
+              shape="pill"
+              onPress={() => onOpenSheet('reopen')}
+            />
+          }
         />
       ) : (
         <View style={styles.buttons}>
-          <Button label="Update value" onPress={() => onOpenSheet('updateValue')} />
+          <Button
+            label="Update value"
+            onPress={() => onOpenSheet('updateValue')}
+          />
           {isInvestment && (
-            <Button label="Add contribution/withdrawal" variant="secondary" onPress={() => onOpenSheet('addCashFlow')} />
+            <Button
+              label="Add contribution/withdrawal"
+              variant="secondary"
+              onPress={() => onOpenSheet('addCashFlow')}
+            />
           )}
         </View>
       )}
       <HistoryChartCard scope={{ holdingId: id }} />
       <HoldingFacts figures={figures} />
-      <RecentRecords figures={figures} recordType="valuations" onEdit={onEditRecord} />
-      {isInvestment && <RecentRecords figures={figures} recordType="cashFlows" onEdit={onEditRecord} />}
+      <RecentRecords
+        figures={figures}
+        recordType="valuations"
+        onEdit={onEditRecord}
+      />
+      {isInvestment && (
+        <RecentRecords
+          figures={figures}
+          recordType="cashFlows"
+          onEdit={onEditRecord}
+        />
+      )}
       <View style={styles.buttons}>
-        {!archived && <Button label="Close holding" variant="secondary" onPress={() => onOpenSheet('close')} />}
-        <Button label="Delete holding" variant="destructiveText" onPress={() => onOpenSheet('delete')} />
+        {!archived && (
+          <Button
+            label="Close holding"
+            variant="secondary"
+            onPress={() => onOpenSheet('close')}
+          />
+        )}
+        <Button
+          label="Delete holding"
+          variant="destructiveText"
+          onPress={() => onOpenSheet('delete')}
+        />
       </View>
     </ScreenScrollView>
   );

@@ -23,9 +23,14 @@ const SHEETS: Record<HoldingSheetName, ComponentType<HoldingSheetProps>> = {
   delete: DeleteHoldingSheet,
 };
 
-export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingDetail'>) {
+export function HoldingDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'HoldingDetail'>) {
   const { holdingId } = route.params;
-  const figures = useAppSelector(state => selectHoldingFigures(state, holdingId));
+  const figures = useAppSelector(state =>
+    selectHoldingFigures(state, holdingId),
+  );
   const [sheetName, setSheetName] = useState<HoldingSheetName | null>(null);
   const [editedRecord, setEditedRecord] = useState<HoldingRecord | null>(null);
   const isDeleted = figures === undefined;
@@ -54,7 +59,12 @@ export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingD
                 icon="pen"
                 label="Edit holding"
                 variant="header"
-                onPress={() => navigation.navigate('HoldingEditor', { accountId: account.id, holdingId })}
+                onPress={() =>
+                  navigation.navigate('HoldingEditor', {
+                    accountId: account.id,
+                    holdingId,
+                  })
+                }
               />
             )
           }
@@ -62,12 +72,25 @@ export function HoldingDetailScreen({ navigation, route }: ScreenProps<'HoldingD
       }
       sheet={
         OpenSheet ? (
-          <OpenSheet holdingId={holdingId} onOpenSheet={setSheetName} onClose={() => setSheetName(null)} />
+          <OpenSheet
+            holdingId={holdingId}
+            onOpenSheet={setSheetName}
+            onClose={() => setSheetName(null)}
+          />
         ) : (
-          editedRecord && <RecordSheet record={editedRecord} onClose={() => setEditedRecord(null)} />
+          editedRecord && (
+            <RecordSheet
+              record={editedRecord}
+              onClose={() => setEditedRecord(null)}
+            />
+          )
         )
       }>
-      <HoldingContent figures={figures} onOpenSheet={setSheetName} onEditRecord={setEditedRecord} />
+      <HoldingContent
+        figures={figures}
+        onOpenSheet={setSheetName}
+        onEditRecord={setEditedRecord}
+      />
     </Screen>
   );
 }

@@ -11,7 +11,10 @@ import type { HoldingKind } from '../../domain/figures/holdingKind';
 import { getAbsoluteCents } from '../../domain/numbers/money';
 import { useFormatters, type Formatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSummary, selectTotalChange } from '../../store/figures/figureSelectors';
+import {
+  selectSummary,
+  selectTotalChange,
+} from '../../store/figures/figureSelectors';
 import { styles } from './styles';
 
 const TOTAL_LABELS: Record<HoldingKind, string> = {
@@ -20,7 +23,10 @@ const TOTAL_LABELS: Record<HoldingKind, string> = {
   loan: 'Amount owed',
 };
 
-function describeTotal(formatters: Formatters, { holding, kind, latestValuation }: HoldingFigures): string {
+function describeTotal(
+  formatters: Formatters,
+  { holding, kind, latestValuation }: HoldingFigures,
+): string {
   if (holding.archived && latestValuation) {
     return `Closed on ${formatters.formatDate(latestValuation.date)}`;
   }
@@ -38,21 +44,32 @@ export function HoldingSummary({ figures }: HoldingSummaryProps) {
   const { holding, account, kind, value, latestValuation, isStale } = figures;
   const formatters = useFormatters();
   const scope = { holdingId: holding.id };
-  const { gain, gainPercent } = useAppSelector(state => selectSummary(state, scope));
+  const { gain, gainPercent } = useAppSelector(state =>
+    selectSummary(state, scope),
+  );
   const change = useAppSelector(state => selectTotalChange(state, scope));
 
   return (
     <TintedSummary accountType={account.type}>
       <View style={styles.summaryRow}>
-        <AppText variant="row" color="headerTextSecondary" style={styles.shrink}>
+        <AppText
+          variant="row"
+          color="headerTextSecondary"
+          style={styles.shrink}>
           {describeTotal(formatters, figures)}
         </AppText>
         <OwnerChip ownerPersonId={holding.ownerPersonId} isOnHeader />
       </View>
-      <TotalAmount amount={getAbsoluteCents(value)} label={TOTAL_LABELS[kind]} />
+      <TotalAmount
+        amount={getAbsoluteCents(value)}
+        label={TOTAL_LABELS[kind]}
+      />
       <View style={styles.summaryRow}>
         {kind === 'investment' && (
-          <TrendPill amount={gain} caption={`gain, ${formatters.formatSignedPercent(gainPercent)}`} />
+          <TrendPill
+            amount={gain}
+            caption={`gain, ${formatters.formatSignedPercent(gainPercent)}`}
+          />
         )}
         {kind !== 'investment' && change && !holding.archived && (
           <TrendPill
@@ -61,7 +78,10 @@ export function HoldingSummary({ figures }: HoldingSummaryProps) {
           />
         )}
         {isStale && latestValuation && (
-          <Badge tone="warning" label={`Updated ${formatters.formatAge(latestValuation.date)}`} />
+          <Badge
+            tone="warning"
+            label={`Updated ${formatters.formatAge(latestValuation.date)}`}
+          />
         )}
       </View>
     </TintedSummary>

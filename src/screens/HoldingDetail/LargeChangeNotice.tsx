@@ -14,9 +14,13 @@ interface LargeChangeNoticeProps {
 }
 
 /** Warns about a likely typing error. It does not block saving. */
-export function LargeChangeNotice({ previous, newValue }: LargeChangeNoticeProps) {
+export function LargeChangeNotice({
+  previous,
+  newValue,
+}: LargeChangeNoticeProps) {
   const { formatMoney } = useFormatters();
-  const change = newValue === undefined ? null : detectLargeChange(previous, newValue);
+  const change =
+    newValue === undefined ? null : detectLargeChange(previous, newValue);
   const [settledChange, setSettledChange] = useState<typeof change>(null);
 
   // The first digits of any number are less than half of it, so wait for a pause.
@@ -31,7 +35,8 @@ export function LargeChangeNotice({ previous, newValue }: LargeChangeNoticeProps
   if (!previous || !change || change !== settledChange) {
     return null;
   }
-  const comparison = change === 'doubled' ? 'more than double' : 'less than half of';
+  const comparison =
+    change === 'doubled' ? 'more than double' : 'less than half of';
   return (
     <Notice
       message={`That is ${comparison} the previous ${formatMoney(toCents(previous.value))}. Check it for a typo.`}

@@ -1,7 +1,13 @@
 import { DateField } from '../../components/Field/DateField';
 import { HoldingEditSheet } from '../../components/HoldingEditSheet/HoldingEditSheet';
-import { MeasurementFields, toMeasurementValues } from '../../components/HoldingFields/MeasurementFields';
-import { LaterUnitsField, TradeAmountField } from '../../components/HoldingFields/unitChangeFields';
+import {
+  MeasurementFields,
+  toMeasurementValues,
+} from '../../components/HoldingFields/MeasurementFields';
+import {
+  LaterUnitsField,
+  TradeAmountField,
+} from '../../components/HoldingFields/unitChangeFields';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { createValueUpdateSchema } from '../../domain/forms/holdingSchemas';
 import {
@@ -10,10 +16,17 @@ import {
   type ValueUpdateInput,
 } from '../../domain/holdings/planValueUpdate';
 import { createMeasurement } from '../../domain/holdings/records';
-import { calculateTradeAmount, isAnswerMissing, toTradeAmount } from '../../domain/holdings/unitChange';
+import {
+  calculateTradeAmount,
+  isAnswerMissing,
+  toTradeAmount,
+} from '../../domain/holdings/unitChange';
 import { toCents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
-import { useHoldingSnapshot, useSchemaContext } from '../../hooks/useHoldingEdit';
+import {
+  useHoldingSnapshot,
+  useSchemaContext,
+} from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
 import { EarlierHistoryFields } from './EarlierHistoryFields';
 import type { HoldingSheetProps } from './holdingSheets';
@@ -26,8 +39,13 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
   const hasUnits = snapshot.holding.mode === 'units';
 
   function getPrefilledValues(date: CalendarDate) {
-    const { currentValuation, heldUnits } = getValueUpdateFacts(snapshot.household, { holdingId, date });
-    const priceOrValue = hasUnits ? currentValuation?.price : currentValuation?.value;
+    const { currentValuation, heldUnits } = getValueUpdateFacts(
+      snapshot.household,
+      { holdingId, date },
+    );
+    const priceOrValue = hasUnits
+      ? currentValuation?.price
+      : currentValuation?.value;
     return toMeasurementValues(formatters, priceOrValue, heldUnits);
   }
 
@@ -37,8 +55,13 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
   );
   const { priceOrValue, units } = validFields;
   const date = form.watch('date');
-  const { currentValuation, replacedValuation, trade, laterUnitsQuestion, earlierHistory } =
-    getValueUpdateFacts(snapshot.household, { holdingId, date, units });
+  const {
+    currentValuation,
+    replacedValuation,
+    trade,
+    laterUnitsQuestion,
+    earlierHistory,
+  } = getValueUpdateFacts(snapshot.household, { holdingId, date, units });
   const newValue =
     priceOrValue && units !== undefined
       ? toCents(createMeasurement(priceOrValue, units).value)
@@ -65,8 +88,14 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
       title="Update value"
       form={form}
       snapshot={snapshot}
-      plan={input && ((household, context) => planValueUpdate(household, input, context))}
-      hasUnansweredQuestion={isAnswerMissing(laterUnitsQuestion, validFields.updatesLaterUnits)}
+      plan={
+        input &&
+        ((household, context) => planValueUpdate(household, input, context))
+      }
+      hasUnansweredQuestion={isAnswerMissing(
+        laterUnitsQuestion,
+        validFields.updatesLaterUnits,
+      )}
       savedMessage="Value saved"
       onClose={onClose}>
       <DateField
@@ -74,7 +103,10 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
         value={date}
         onChange={handleDateChange}
         error={form.formState.errors.date?.message}
-        hint={replacedValuation && `Replaces that day’s value of ${formatters.formatMoney(toCents(replacedValuation.value))}.`}
+        hint={
+          replacedValuation &&
+          `Replaces that day’s value of ${formatters.formatMoney(toCents(replacedValuation.value))}.`
+        }
       />
       <MeasurementFields
         hasUnits={hasUnits}
@@ -83,11 +115,20 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
         autoFocus={!formatters.areAmountsHidden}
       />
       {trade && (
-        <TradeAmountField trade={trade} suggestion={priceOrValue ? calculateTradeAmount(trade, priceOrValue) : undefined} />
+        <TradeAmountField
+          trade={trade}
+          suggestion={
+            priceOrValue ? calculateTradeAmount(trade, priceOrValue) : undefined
+          }
+        />
       )}
       {laterUnitsQuestion && <LaterUnitsField question={laterUnitsQuestion} />}
       {earlierHistory && snapshot.kind === 'investment' && (
-        <EarlierHistoryFields facts={earlierHistory} newValue={newValue} isAllGrowth={validFields.isAllGrowth ?? false} />
+        <EarlierHistoryFields
+          facts={earlierHistory}
+          newValue={newValue}
+          isAllGrowth={validFields.isAllGrowth ?? false}
+        />
       )}
       <LargeChangeNotice previous={currentValuation} newValue={newValue} />
     </HoldingEditSheet>

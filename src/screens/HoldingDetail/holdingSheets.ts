@@ -1,4 +1,5 @@
-export type HoldingSheetName = 'updateValue' | 'addCashFlow' | 'close' | 'reopen' | 'delete';
+export type HoldingSheetName =
+  'updateValue' | 'addCashFlow' | 'close' | 'reopen' | 'delete';
 
 export interface HoldingSheetProps {
   holdingId: string;

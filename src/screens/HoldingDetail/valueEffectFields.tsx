@@ -23,16 +23,30 @@ function describeUnchangedValue(isPaidIn: boolean): string {
 
 export function TradeFields({ valuation, isPaidIn }: ValueEffectProps) {
   return (
-    <Field label="Trade" isLabelHidden hint={`Leave the units empty for ${describeUnchangedValue(isPaidIn)}.`}>
+    <Field
+      label="Trade"
+      isLabelHidden
+      hint={`Leave the units empty for ${describeUnchangedValue(isPaidIn)}.`}>
       <Columns>
-        <SuggestedNumberField name="unitCount" kind="units" label={isPaidIn ? 'Units bought' : 'Units sold'} />
-        <SuggestedNumberField name="price" kind="price" label="Price" suggestion={valuation.price ?? undefined} />
+        <SuggestedNumberField
+          name="unitCount"
+          kind="units"
+          label={isPaidIn ? 'Units bought' : 'Units sold'}
+        />
+        <SuggestedNumberField
+          name="price"
+          kind="price"
+          label="Price"
+          suggestion={valuation.price ?? undefined}
+        />
       </Columns>
     </Field>
   );
 }
 
-export function ValueSwitchField({ isPaidIn }: Pick<ValueEffectProps, 'isPaidIn'>) {
+export function ValueSwitchField({
+  isPaidIn,
+}: Pick<ValueEffectProps, 'isPaidIn'>) {
   return (
     <SuggestedSwitch
       name="changesValue"
@@ -50,7 +64,9 @@ export function ValueAnswerField({ valuation, isPaidIn }: ValueEffectProps) {
       name="isInValue"
       question={`Is this already in that day’s value of ${formatMoney(toCents(valuation.value))}?`}
       yesLabel="Yes, keep the value"
-      noLabel={isPaidIn ? 'No, add it to the value' : 'No, take it off the value'}
+      noLabel={
+        isPaidIn ? 'No, add it to the value' : 'No, take it off the value'
+      }
       suggestion={null}
     />
   );

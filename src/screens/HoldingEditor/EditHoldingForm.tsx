@@ -6,7 +6,11 @@ import { PickerField } from '../../components/Field/PickerField';
 import { OptionRow } from '../../components/Row/OptionRow';
 import { Sheet } from '../../components/Sheet/Sheet';
 import { holdingDetailsSchema } from '../../domain/forms/holdingSchemas';
-import { canBeCashBalance, getCompatibleAccounts, planHoldingEdit } from '../../domain/holdings/planHolding';
+import {
+  canBeCashBalance,
+  getCompatibleAccounts,
+  planHoldingEdit,
+} from '../../domain/holdings/planHolding';
 import { getById } from '../../domain/household/household';
 import { useCommitPlan, useHoldingSnapshot } from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
@@ -20,7 +24,8 @@ interface EditHoldingFormProps {
 export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
   const commitPlan = useCommitPlan();
   const snapshot = useHoldingSnapshot(holdingId);
-  const { accountId, name, symbol, ownerPersonId, isCashBalance, mode } = snapshot.holding;
+  const { accountId, name, symbol, ownerPersonId, isCashBalance, mode } =
+    snapshot.holding;
   const { form } = useLiveForm(holdingDetailsSchema, {
     accountId,
     name,
@@ -47,14 +52,22 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
       title="Edit holding"
       form={form}
       onSave={details =>
-        commitPlan(household => planHoldingEdit(household, holdingId, details), {
-          message: account.id === accountId ? 'Holding saved' : `Moved to ${account.name}`,
-          canUndo: true,
-        })
+        commitPlan(
+          household => planHoldingEdit(household, holdingId, details),
+          {
+            message:
+              account.id === accountId
+                ? 'Holding saved'
+                : `Moved to ${account.name}`,
+            canUndo: true,
+          },
+        )
       }
       sheet={
         isChoosingAccount && (
-          <Sheet title="Move to account" onClose={() => setIsChoosingAccount(false)}>
+          <Sheet
+            title="Move to account"
+            onClose={() => setIsChoosingAccount(false)}>
             <RowGroup variant="plain">
               {accounts.map(option => (
                 <OptionRow
@@ -72,7 +85,12 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
       }>
       <NameFields accountType={account.type} />
       {accounts.length > 1 && (
-        <PickerField label="Account" text={account.name} hint="Its history moves with it." onPress={handleAccountFieldPress} />
+        <PickerField
+          label="Account"
+          text={account.name}
+          hint="Its history moves with it."
+          onPress={handleAccountFieldPress}
+        />
       )}
       <OwnerField />
       {canBeCashBalance(account, mode) && <CashBalanceField />}

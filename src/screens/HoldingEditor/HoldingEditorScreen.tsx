@@ -4,5 +4,9 @@ import { NewHoldingForm } from './NewHoldingForm';
 
 export function HoldingEditorScreen({ route }: ScreenProps<'HoldingEditor'>) {
   const { accountId, holdingId } = route.params;
-  return holdingId === undefined ? <NewHoldingForm accountId={accountId} /> : <EditHoldingForm holdingId={holdingId} />;
+  return holdingId === undefined ? (
+    <NewHoldingForm accountId={accountId} />
+  ) : (
+    <EditHoldingForm holdingId={holdingId} />
+  );
 }

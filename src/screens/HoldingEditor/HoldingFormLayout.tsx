@@ -1,6 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { FormProvider, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { Button } from '../../components/Button/Button';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/Screen/ScreenHeader';
@@ -28,7 +32,9 @@ export function HoldingFormLayout<Input extends FieldValues, Output>({
   onSave,
 }: HoldingFormLayoutProps<Input, Output>) {
   const navigation = useNavigation();
-  const { allowLeaving, discardSheet } = useDiscardGuard(form.formState.isDirty);
+  const { allowLeaving, discardSheet } = useDiscardGuard(
+    form.formState.isDirty,
+  );
 
   const handleSave = form.handleSubmit(async values => {
     if (await onSave(values)) {

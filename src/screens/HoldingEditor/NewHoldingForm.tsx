@@ -9,7 +9,11 @@ import { getHoldingKind } from '../../domain/figures/holdingKind';
 import { createNewHoldingSchema } from '../../domain/forms/holdingSchemas';
 import { isTooLarge } from '../../domain/holdings/checkAmounts';
 import { describeRefusal } from '../../domain/holdings/describeRefusal';
-import { canBeCashBalance, getHoldingDefaults, planHoldingCreation } from '../../domain/holdings/planHolding';
+import {
+  canBeCashBalance,
+  getHoldingDefaults,
+  planHoldingCreation,
+} from '../../domain/holdings/planHolding';
 import { createMeasurement } from '../../domain/holdings/records';
 import { getById } from '../../domain/household/household';
 import { toCents } from '../../domain/numbers/money';
@@ -33,23 +37,34 @@ interface NewHoldingFormProps {
 export function NewHoldingForm({ accountId }: NewHoldingFormProps) {
   const { formatDate, formatMoney } = useFormatters();
   const commitPlan = useCommitPlan();
-  const [account] = useState(useAppSelector(state => getById(selectAccounts(state), accountId)));
+  const [account] = useState(
+    useAppSelector(state => getById(selectAccounts(state), accountId)),
+  );
   const defaults = getHoldingDefaults(account);
   const [mode, setMode] = useState(defaults.mode);
   const hasUnits = mode === 'units';
-  const { form, validFields } = useLiveForm(createNewHoldingSchema(useSchemaContext(), hasUnits), {
-    accountId,
-    name: '',
-    symbol: '',
-    ownerPersonId: null,
-    isCashBalance: defaults.isCashBalance,
-    priceOrValue: '',
-    units: '',
-  });
+  const { form, validFields } = useLiveForm(
+    createNewHoldingSchema(useSchemaContext(), hasUnits),
+    {
+      accountId,
+      name: '',
+      symbol: '',
+      ownerPersonId: null,
+      isCashBalance: defaults.isCashBalance,
+      priceOrValue: '',
+      units: '',
+    },
+  );
   const { priceOrValue, units, isCashBalance = false } = validFields;
   const hasCashSwitch = canBeCashBalance(account, mode);
-  const kind = getHoldingKind({ isCashBalance: hasCashSwitch && isCashBalance }, account);
-  const value = priceOrValue && units !== undefined ? createMeasurement(priceOrValue, units).value : undefined;
+  const kind = getHoldingKind(
+    { isCashBalance: hasCashSwitch && isCashBalance },
+    account,
+  );
+  const value =
+    priceOrValue && units !== undefined
+      ? createMeasurement(priceOrValue, units).value
+      : undefined;
   const isValueTooLarge = isTooLarge(value ?? null);
 
   return (
@@ -58,21 +73,36 @@ export function NewHoldingForm({ accountId }: NewHoldingFormProps) {
       form={form}
       onSave={async values =>
         !isValueTooLarge &&
-        commitPlan((household, context) => planHoldingCreation(household, values, context), {
-          message: 'Holding added',
-        })
+        commitPlan(
+          (household, context) =>
+            planHoldingCreation(household, values, context),
+          {
+            message: 'Holding added',
+          },
+        )
       }
       outcome={
         isValueTooLarge ? (
-          <Notice tone="negative" message={describeRefusal({ reason: 'valueTooLarge' }, formatDate)} />
+          <Notice
+            tone="negative"
+            message={describeRefusal({ reason: 'valueTooLarge' }, formatDate)}
+          />
         ) : (
-          <FooterTotal label={kind === 'loan' ? 'Owed today' : 'Value today'} amount={value ? formatMoney(toCents(value)) : '—'} />
+          <FooterTotal
+            label={kind === 'loan' ? 'Owed today' : 'Value today'}
+            amount={value ? formatMoney(toCents(value)) : '—'}
+          />
         )
       }>
       <NameFields accountType={account.type} autoFocus />
       {kind !== 'loan' && (
         <Field label="Track by">
-          <SegmentedControl label="Track by" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+          <SegmentedControl
+            label="Track by"
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={setMode}
+          />
         </Field>
       )}
       <MeasurementFields hasUnits={hasUnits} kind={kind} isUnitsFirst />

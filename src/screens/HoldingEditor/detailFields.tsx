@@ -55,15 +55,23 @@ export function NameFields({ accountType, autoFocus }: NameFieldsProps) {
 }
 
 export function OwnerField() {
-  const { field } = useController<DetailValues, 'ownerPersonId'>({ name: 'ownerPersonId' });
+  const { field } = useController<DetailValues, 'ownerPersonId'>({
+    name: 'ownerPersonId',
+  });
   return <OwnerPicker value={field.value} onChange={field.onChange} />;
 }
 
 export function CashBalanceField() {
-  const { field } = useController<DetailValues, 'isCashBalance'>({ name: 'isCashBalance' });
+  const { field } = useController<DetailValues, 'isCashBalance'>({
+    name: 'isCashBalance',
+  });
   return (
     <RowGroup>
-      <SwitchRow title="Everyday cash: changes are money in or out, not gain" isOn={field.value} onChange={field.onChange} />
+      <SwitchRow
+        title="Everyday cash: changes are money in or out, not gain"
+        isOn={field.value}
+        onChange={field.onChange}
+      />
     </RowGroup>
   );
 }

@@ -3,7 +3,11 @@ import { FlatList } from 'react-native';
 import { CardSegment } from '../../components/Card/CardSegment';
 import { GroupLabel } from '../../components/Card/GroupLabel';
 import { NoCashFlowsCard } from '../../components/RecordRow/NoCashFlowsCard';
-import { RECORD_LIST_TITLES, RecordRow, type HoldingRecord } from '../../components/RecordRow/RecordRow';
+import {
+  RECORD_LIST_TITLES,
+  RecordRow,
+  type HoldingRecord,
+} from '../../components/RecordRow/RecordRow';
 import { RecordSheet } from '../../components/RecordSheet/RecordSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/Screen/ScreenHeader';
@@ -22,25 +26,49 @@ export function HoldingRecordsScreen({ route }: ScreenProps<'HoldingRecords'>) {
   const { holdingId, recordType } = route.params;
   const contentStyle = useScreenContentStyle();
   const { holding, kind } = useHoldingSnapshot(holdingId);
-  const history = useAppSelector(state => getHistory(selectHousehold(state), holdingId));
-  const records = useMemo(() => [...history[recordType]].reverse(), [history, recordType]);
+  const history = useAppSelector(state =>
+    getHistory(selectHousehold(state), holdingId),
+  );
+  const records = useMemo(
+    () => [...history[recordType]].reverse(),
+    [history, recordType],
+  );
   const [editedRecord, setEditedRecord] = useState<HoldingRecord | null>(null);
 
   return (
     <Screen
       header={<ScreenHeader title={RECORD_LIST_TITLES[recordType]} />}
-      sheet={editedRecord && <RecordSheet record={editedRecord} onClose={() => setEditedRecord(null)} />}>
+      sheet={
+        editedRecord && (
+          <RecordSheet
+            record={editedRecord}
+            onClose={() => setEditedRecord(null)}
+          />
+        )
+      }>
       <FlatList
         data={records}
         keyExtractor={record => record.id}
         initialNumToRender={12}
         windowSize={7}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={<GroupLabel label={holding.name} value={formatCount(records.length, RECORD_NAMES[recordType])} />}
+        ListHeaderComponent={
+          <GroupLabel
+            label={holding.name}
+            value={formatCount(records.length, RECORD_NAMES[recordType])}
+          />
+        }
         ListEmptyComponent={NoCashFlowsCard}
         renderItem={({ item, index }) => (
-          <CardSegment isFirst={index === 0} isLast={index === records.length - 1}>
-            <RecordRow record={item} history={history} kind={kind} onEdit={holding.archived ? undefined : setEditedRecord} />
+          <CardSegment
+            isFirst={index === 0}
+            isLast={index === records.length - 1}>
+            <RecordRow
+              record={item}
+              history={history}
+              kind={kind}
+              onEdit={holding.archived ? undefined : setEditedRecord}
+            />
           </CardSegment>
         )}
       />
