@@ -1,11 +1,9 @@
 import { useController } from 'react-hook-form';
 import type { DecimalString } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
-import { RowGroup } from '../Card/RowGroup';
-import { Field } from '../Field/Field';
 import { NumberField, type NumberFieldProps } from '../Field/NumberField';
-import { OptionRow } from '../Row/OptionRow';
 import { SwitchRow } from '../Row/SwitchRow';
+import { AnswerField, type QuestionTexts } from './AnswerField';
 
 // These fields appear only when their case does. Each shows its suggestion
 // until the user overrides it, and leaves the form when it unmounts.
@@ -70,39 +68,26 @@ export function SuggestedSwitch({
   );
 }
 
-interface SuggestedAnswerProps {
+interface SuggestedAnswerProps extends QuestionTexts {
   name: string;
-  question: string;
-  yesLabel: string;
-  noLabel: string;
   /** Null preselects nothing. */
   suggestion: boolean | null;
 }
 
 export function SuggestedAnswer({
   name,
-  question,
-  yesLabel,
-  noLabel,
   suggestion,
+  ...texts
 }: SuggestedAnswerProps) {
   const { override, field, formState } = useOverride<boolean>(name);
   const answer = override ?? suggestion;
   const isMissing = formState.isSubmitted && answer === null;
   return (
-    <Field label={question} error={isMissing ? 'Choose an answer.' : undefined}>
-      <RowGroup variant="plain">
-        <OptionRow
-          title={yesLabel}
-          isSelected={answer === true}
-          onPress={() => field.onChange(true)}
-        />
-        <OptionRow
-          title={noLabel}
-          isSelected={answer === false}
-          onPress={() => field.onChange(false)}
-        />
-      </RowGroup>
-    </Field>
+    <AnswerField
+      value={answer}
+      onChange={field.onChange}
+      error={isMissing ? 'Choose an answer.' : undefined}
+      {...texts}
+    />
   );
 }

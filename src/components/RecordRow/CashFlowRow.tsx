@@ -5,7 +5,7 @@ import type { HoldingHistory } from '../../domain/household/household';
 import { toCents } from '../../domain/numbers/money';
 import { useFormatters, type Formatters } from '../../hooks/useFormatters';
 import { DateTile } from '../DateTile/DateTile';
-import { describeUnitCount } from '../HoldingFields/unitChangeFields';
+import { describeUnitCount } from '../HoldingFields/editTexts';
 import { Row } from '../Row/Row';
 
 interface CashFlowRowProps {

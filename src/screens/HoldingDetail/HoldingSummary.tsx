@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
-import { describeUnitCount } from '../../components/HoldingFields/unitChangeFields';
+import { describeUnitCount } from '../../components/HoldingFields/editTexts';
 import { OwnerChip } from '../../components/Owner/OwnerChip';
 import { TintedSummary } from '../../components/TintedHeader/TintedSummary';
 import { TotalAmount } from '../../components/TotalAmount/TotalAmount';

@@ -1,8 +1,9 @@
 import { useEffect, useState } from 'react';
+import { describeLargeChange } from '../../components/HoldingFields/editTexts';
 import { Notice } from '../../components/Notice/Notice';
 import { detectLargeChange } from '../../domain/holdings/planValueUpdate';
 import type { Valuation } from '../../domain/household/entities';
-import { toCents, type Cents } from '../../domain/numbers/money';
+import type { Cents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
 
 const TYPING_PAUSE_MS = 600;
@@ -18,7 +19,7 @@ export function LargeChangeNotice({
   previous,
   newValue,
 }: LargeChangeNoticeProps) {
-  const { formatMoney } = useFormatters();
+  const formatters = useFormatters();
   const change =
     newValue === undefined ? null : detectLargeChange(previous, newValue);
   const [settledChange, setSettledChange] = useState<typeof change>(null);
@@ -35,11 +36,5 @@ export function LargeChangeNotice({
   if (!previous || !change || change !== settledChange) {
     return null;
   }
-  const comparison =
-    change === 'doubled' ? 'more than double' : 'less than half of';
-  return (
-    <Notice
-      message={`That is ${comparison} the previous ${formatMoney(toCents(previous.value))}. Check it for a typo.`}
-    />
-  );
+  return <Notice message={describeLargeChange(formatters, change, previous)} />;
 }
