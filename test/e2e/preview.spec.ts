@@ -1,6 +1,5 @@
 import { expect, test } from '../support/chromium/fixtures';
-
-const LAUNCH = { timeout: 120_000 };
+import { LONG_WAIT } from '../support/chromium/PreviewPage';
 
 test('starts as a fresh install that fills a phone-sized window', async ({
   page,
@@ -8,7 +7,7 @@ test('starts as a fresh install that fills a phone-sized window', async ({
 }) => {
   await page.goto('/preview');
 
-  await expect(preview.getControl('Start')).toBeVisible(LAUNCH);
+  await expect(preview.getControl('Start')).toBeVisible(LONG_WAIT);
   expect(await page.locator('#root').boundingBox()).toMatchObject(
     page.viewportSize(),
   );
@@ -19,7 +18,7 @@ test('names a bad URL parameter', async ({ page }) => {
 
   await expect(page.getByRole('alert')).toContainText(
     'received "2027-02-31"',
-    LAUNCH,
+    LONG_WAIT,
   );
 });
 
@@ -33,7 +32,7 @@ test('a second tab waits until the first one is closed', async ({
   await secondTab.goto('/preview');
   await expect(
     secondTab.getByText('Kinworth is open in another tab'),
-  ).toBeVisible(LAUNCH);
+  ).toBeVisible(LONG_WAIT);
 
   await page.close();
 

@@ -9,7 +9,9 @@ import {
 import { TODAY } from '../factories';
 import { dragFinger } from './dragFinger';
 
-const LAUNCH_TIMEOUT_MS = 120_000;
+/** For a launch or a task over a whole household. */
+export const LONG_WAIT = { timeout: 120_000 };
+
 const TALL_PHONE_HEIGHT = 800;
 
 const PRESSABLE_ROLES = [
@@ -126,9 +128,7 @@ export class PreviewPage {
 
   /** Presses the control that shares a file, and returns that file. */
   async downloadFile(controlName: Name) {
-    const pendingDownload = this.page.waitForEvent('download', {
-      timeout: LAUNCH_TIMEOUT_MS,
-    });
+    const pendingDownload = this.page.waitForEvent('download', LONG_WAIT);
     await this.press(controlName);
     const download = await pendingDownload;
     return {
@@ -147,7 +147,7 @@ export class PreviewPage {
   private async waitForLaunch() {
     await this.page
       .locator('#load-status')
-      .waitFor({ state: 'detached', timeout: LAUNCH_TIMEOUT_MS });
+      .waitFor({ state: 'detached', ...LONG_WAIT });
     expect(await this.page.locator('.page-notice').allInnerTexts()).toEqual([]);
   }
 }
