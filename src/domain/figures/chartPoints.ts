@@ -1,7 +1,7 @@
 import type { CalendarDate } from '../dates/calendarDate';
 import type { Cents } from '../numbers/money';
 import type { HoldingFigures } from './holdingFigures';
-import { listChartDates } from './monthlySeries';
+import { getMonthlySeries, listChartDates } from './monthlySeries';
 import { findFirstValuationDate } from './summary';
 import { getRangeStart, type TimeRange } from './timeRange';
 
@@ -37,12 +37,13 @@ export function calculateChartPoints(
     return [];
   }
   const dates = listChartDates(firstDate, today);
+  const seriesList = holdings.map(getMonthlySeries);
   const totals = sumSeries(
-    holdings.map(({ monthlySeries }) => monthlySeries.values),
+    seriesList.map(series => series.values),
     dates.length,
   );
   const totalsExcludingGain = sumSeries(
-    holdings.map(({ monthlySeries }) => monthlySeries.valuesExcludingGain),
+    seriesList.map(series => series.valuesExcludingGain),
     dates.length,
   );
   return dates.map((date, index) => ({

@@ -8,7 +8,6 @@ import {
 } from '../household/household';
 import type { Cents } from '../numbers/money';
 import { getHoldingKind } from './holdingKind';
-import { buildMonthlySeries, type MonthlySeries } from './monthlySeries';
 import {
   buildTimeline,
   getNetContributionOn,
@@ -33,7 +32,6 @@ export interface HoldingFigures extends Timeline {
   /** Contributions alone: the base of the gain percentage. */
   readonly grossContribution: Cents;
   readonly isStale: boolean;
-  readonly monthlySeries: MonthlySeries;
 }
 
 function isValuationStale(
@@ -69,7 +67,6 @@ function calculateHoldingFigures(
     ),
     isStale:
       !holding.archived && isValuationStale(latestValuation, account, today),
-    monthlySeries: buildMonthlySeries(timeline, today),
   };
 }
 

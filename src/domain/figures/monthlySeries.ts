@@ -5,10 +5,11 @@ import {
   type CalendarDate,
 } from '../dates/calendarDate';
 import type { Cents } from '../numbers/money';
-import { getSignedValue, type Timeline } from './timeline';
+import type { HoldingFigures } from './holdingFigures';
+import { getSignedValue } from './timeline';
 
 /** One entry per chart date, from the holding's first valuation to today. */
-export interface MonthlySeries {
+interface MonthlySeries {
   readonly values: readonly Cents[];
   readonly valuesExcludingGain: readonly Cents[];
 }
@@ -47,10 +48,12 @@ function alignRows<Row extends { date: CalendarDate }>(
   });
 }
 
-export function buildMonthlySeries(
-  { kind, valuations, contributions }: Timeline,
-  today: CalendarDate,
-): MonthlySeries {
+function buildMonthlySeries({
+  kind,
+  valuations,
+  contributions,
+  today,
+}: HoldingFigures): MonthlySeries {
   const dates = valuations[0] ? listChartDates(valuations[0].date, today) : [];
   const values = alignRows(valuations, dates).map(valuation =>
     getSignedValue(valuation, kind),
@@ -60,4 +63,14 @@ export function buildMonthlySeries(
       ? alignRows(contributions, dates).map(row => row?.runningTotal ?? 0n)
       : values;
   return { values, valuesExcludingGain };
+}
+
+// Not a field of HoldingFigures, which screens pass as a prop: React's
+// development build serialises arrays of primitives, and throws on a bigint[].
+const seriesByHolding = new WeakMap<HoldingFigures, MonthlySeries>();
+
+export function getMonthlySeries(figures: HoldingFigures): MonthlySeries {
+  const series = seriesByHolding.get(figures) ?? buildMonthlySeries(figures);
+  seriesByHolding.set(figures, series);
+  return series;
 }
