@@ -17,6 +17,23 @@ interface ChartLinesProps {
 
 const formatEmptyLabel = () => '';
 
+function PointMarker({ x, y }: { x: number; y: number }) {
+  const { colors } = useTheme();
+  return (
+    <>
+      <Circle cx={x} cy={y} r={10} fill={colors.chart} opacity={0.16} />
+      <Circle
+        cx={x}
+        cy={y}
+        r={4.5}
+        fill={colors.surface}
+        stroke={colors.chart}
+        strokeWidth={2.5}
+      />
+    </>
+  );
+}
+
 /**
  * Draws the grid, the lines and the marker. The library's labels are off: it
  * has no right-hand axis, and it labels dates only at data points.
@@ -59,16 +76,7 @@ export function ChartLines({
         selectedIndex={selectedIndex ?? rows.length - 1}
         crosshair={selectedIndex !== null && { color: colors.textSecondary }}
         renderActiveDot={({ seriesKey, x, y }) =>
-          seriesKey === totalSeries.yKey && (
-            <Circle
-              cx={x}
-              cy={y}
-              r={4.5}
-              fill={colors.surface}
-              stroke={colors.chart}
-              strokeWidth={2.5}
-            />
-          )
+          seriesKey === totalSeries.yKey && <PointMarker x={x} y={y} />
         }
         showDots={false}
         legend={false}

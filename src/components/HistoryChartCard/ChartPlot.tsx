@@ -54,7 +54,9 @@ export function ChartPlot({
     [points],
   );
   const valueTicks = calculateValueTicks(
-    rows.flatMap(({ total, baseline }) => [total, baseline]),
+    rows.flatMap(({ total, baseline }) =>
+      hasBaseline ? [total, baseline] : [total],
+    ),
   );
 
   function selectPointAt({ x }: { x: number }) {

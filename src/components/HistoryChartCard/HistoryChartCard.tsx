@@ -6,9 +6,10 @@ import { useAppSelector } from '../../hooks/useStore';
 import {
   selectChartPoints,
   selectSummary,
+  selectTimeRange,
   type Scope,
 } from '../../store/figures/figureSelectors';
-import { selectPreferences, selectToday } from '../../store/selectors';
+import { selectToday } from '../../store/selectors';
 import { AppText } from '../AppText/AppText';
 import { Card } from '../Card/Card';
 import { TimeRangeControl } from '../TimeRangeControl/TimeRangeControl';
@@ -31,10 +32,11 @@ function getBaselineLabel({ hasInvestments, hasCash, hasLoans }: Summary) {
 export function HistoryChartCard({ scope }: { scope: Scope }) {
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
-  const period = useAppSelector(state => selectPreferences(state).period);
+  const period = useAppSelector(selectTimeRange);
   const allPoints = useAppSelector(state => selectChartPoints(state, scope));
+  const hasLine = allPoints.length > 1;
   const baselineLabel = useAppSelector(state =>
-    getBaselineLabel(selectSummary(state, scope)),
+    hasLine ? getBaselineLabel(selectSummary(state, scope)) : null,
   );
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const points = useMemo(
@@ -63,7 +65,7 @@ export function HistoryChartCard({ scope }: { scope: Scope }) {
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />
-      {allPoints.length > 1 ? (
+      {hasLine ? (
         <TimeRangeControl />
       ) : (
         <AppText variant="caption" color="textSecondary" align="center">

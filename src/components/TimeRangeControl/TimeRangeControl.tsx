@@ -1,7 +1,7 @@
 import { TIME_RANGES, type TimeRange } from '../../domain/figures/timeRange';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectTimeRange } from '../../store/figures/figureSelectors';
 import { updatePreferences } from '../../store/preferences/preferenceThunks';
-import { selectPreferences } from '../../store/selectors';
 import { SegmentedControl } from '../SegmentedControl/SegmentedControl';
 
 const SPOKEN_LABELS: Record<TimeRange, string> = {
@@ -21,7 +21,7 @@ const OPTIONS = TIME_RANGES.map(value => ({
 /** Edits the remembered period that every chart and Returns share. */
 export function TimeRangeControl() {
   const dispatch = useAppDispatch();
-  const period = useAppSelector(state => selectPreferences(state).period);
+  const period = useAppSelector(selectTimeRange);
   return (
     <SegmentedControl
       label="Period"

@@ -9,23 +9,23 @@ import { Button } from '../Button/Button';
 
 interface UpdateValuesRowProps {
   scope: RouteParams['UpdateValues'];
-  /** A TrendPill. */
+  /** A TrendPill or a ChangePill. */
   children: ReactNode;
 }
 
 /** The row under a total. It has an Update button while a holding is open. */
 export function UpdateValuesRow({ scope, children }: UpdateValuesRowProps) {
   const navigation = useNavigation();
-  const hasOpenHoldings = useAppSelector(
-    state => selectSummary(state, scope).openHoldingCount > 0,
+  const { openHoldingCount, closedHoldingCount } = useAppSelector(state =>
+    selectSummary(state, scope),
   );
-  if (!children && !hasOpenHoldings) {
+  if (openHoldingCount + closedHoldingCount === 0) {
     return null;
   }
   return (
     <View style={styles.row}>
       {children}
-      {hasOpenHoldings && (
+      {openHoldingCount > 0 && (
         <Button
           label="Update"
           accessibilityLabel="Update values"

@@ -8,7 +8,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectSummary } from '../../store/figures/figureSelectors';
 import { selectAccounts } from '../../store/selectors';
-import { AccountFacts } from './AccountFacts';
+import { AccountFooter } from './AccountFooter';
 import { AccountHeadline } from './AccountHeadline';
 import { EmptyAccountCard } from './EmptyAccountCard';
 import { HoldingList } from './HoldingList';
@@ -77,7 +77,7 @@ export function AccountDetailScreen({
             )}
           </>
         }
-        footer={<AccountFacts account={account} scope={scope} />}
+        footer={<AccountFooter account={account} scope={scope} />}
       />
     </Screen>
   );

@@ -2,15 +2,17 @@ import { AppText } from '../../components/AppText/AppText';
 import { TintedSummary } from '../../components/TintedHeader/TintedSummary';
 import { TotalAmount } from '../../components/TotalAmount/TotalAmount';
 import { TrendPill } from '../../components/TrendPill/TrendPill';
+import { ChangePill } from '../../components/UpdateValuesRow/ChangePill';
 import { UpdateValuesRow } from '../../components/UpdateValuesRow/UpdateValuesRow';
 import { ACCOUNT_TYPE_LABELS } from '../../domain/formatting/textFormatters';
 import type { Account } from '../../domain/household/entities';
+import { toPercent } from '../../domain/returns/annualRate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RouteParams } from '../../navigation/routes';
 import {
+  selectAnnualRate,
   selectSummary,
-  selectTotalChange,
 } from '../../store/figures/figureSelectors';
 
 interface AccountHeadlineProps {
@@ -19,9 +21,9 @@ interface AccountHeadlineProps {
 }
 
 export function AccountHeadline({ account, scope }: AccountHeadlineProps) {
-  const { formatSignedPercent, formatShortDate } = useFormatters();
+  const { formatSignedPercent } = useFormatters();
   const summary = useAppSelector(state => selectSummary(state, scope));
-  const change = useAppSelector(state => selectTotalChange(state, scope));
+  const rate = useAppSelector(state => selectAnnualRate(state, scope));
   const typeLabel = ACCOUNT_TYPE_LABELS[account.type].singular;
 
   return (
@@ -39,14 +41,17 @@ export function AccountHeadline({ account, scope }: AccountHeadlineProps) {
             caption={`gain, ${formatSignedPercent(summary.gainPercent)}`}
           />
         ) : (
-          change && (
-            <TrendPill
-              amount={change.amount}
-              caption={`since ${formatShortDate(change.previousDate)}`}
-            />
-          )
+          <ChangePill scope={scope} />
         )}
       </UpdateValuesRow>
+      {rate !== null && (
+        <AppText color="headerTextSecondary">
+          {'Yearly return '}
+          <AppText variant="bodyStrong">
+            {formatSignedPercent(toPercent(rate))}
+          </AppText>
+        </AppText>
+      )}
     </TintedSummary>
   );
 }

@@ -59,9 +59,7 @@ interface HoldingRowProps {
   figures: HoldingFigures;
 }
 
-export const HoldingRow = memo(function HoldingRow({
-  figures,
-}: HoldingRowProps) {
+function HoldingRowContent({ figures }: HoldingRowProps) {
   const navigation = useNavigation();
   const formatters = useFormatters();
   const { holding, isStale } = figures;
@@ -96,7 +94,9 @@ export const HoldingRow = memo(function HoldingRow({
       }
     />
   );
-});
+}
+
+export const HoldingRow = memo(HoldingRowContent);
 
 const styles = StyleSheet.create({
   subtitle: {

@@ -7,10 +7,13 @@ import Svg, { Defs, LinearGradient, Rect, Stop } from 'react-native-svg';
 import { useTheme } from '../../styles/useTheme';
 
 /** The usual height of the top bar, the tabs and a page's total together. */
-const HEADER_HEIGHT = 230;
+const HEADER_HEIGHT = 220;
+
+/** Leaves room for a bounce at the top, and stays clear of one at the bottom. */
+const BACKDROP_HEIGHT = '75%';
 
 /**
- * The gradient behind the whole Dashboard. It never moves: each page covers all
+ * The gradient behind the Dashboard. It never moves: each page covers all
  * but its top with an opaque body. Its colors span the header alone and then
  * stay constant, so larger text and overscroll uncover no edge.
  */
@@ -21,7 +24,11 @@ export function HeaderBackdrop() {
   const gradientId = `dashboard-${scheme}`;
 
   return (
-    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+    <Svg
+      aria-hidden
+      width="100%"
+      height={BACKDROP_HEIGHT}
+      style={StyleSheet.absoluteFill}>
       <Defs>
         <LinearGradient
           id={gradientId}

@@ -7,6 +7,7 @@ import { Touchable } from '../../components/Touchable/Touchable';
 import { SCREEN_MARGIN, SPACING, TYPOGRAPHY } from '../../styles/tokens';
 
 const MIN_FONT_SIZE = 15;
+const MAX_FONT_SIZE = TYPOGRAPHY.heading.fontSize;
 const MIN_CARD_WIDTH = 132;
 const CARD_PADDING = 2 * SPACING.lg;
 /** The average width of a bold figure's character, relative to the font size. */
@@ -19,10 +20,10 @@ export function useMetricLayout(values: readonly string[]) {
   const relativeWidth =
     Math.max(...values.map(value => value.length)) * CHARACTER_WIDTH;
   const fittingSize = Math.floor((cardWidth - CARD_PADDING) / relativeWidth);
-  const fontSize = Math.max(
-    MIN_FONT_SIZE,
-    Math.min(TYPOGRAPHY.heading.fontSize, fittingSize),
-  );
+  const fontSize =
+    fittingSize < MIN_FONT_SIZE
+      ? MAX_FONT_SIZE
+      : Math.min(MAX_FONT_SIZE, fittingSize);
   return {
     fontSize,
     minCardWidth: Math.max(

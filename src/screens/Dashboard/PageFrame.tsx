@@ -62,7 +62,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     gap: SPACING.lg,
     paddingTop: SPACING.lg,
     backgroundColor: colors.background,
-    // Hides the backdrop in the gap that opens when iOS bounces at the end.
-    boxShadow: `0 300px 0 0 ${colors.background}`,
   },
 }));

@@ -3,22 +3,18 @@ import { AppText } from '../../components/AppText/AppText';
 import { Icon } from '../../components/Icon/Icon';
 import { TotalAmount } from '../../components/TotalAmount/TotalAmount';
 import { Touchable } from '../../components/Touchable/Touchable';
-import { TrendPill } from '../../components/TrendPill/TrendPill';
+import { ChangePill } from '../../components/UpdateValuesRow/ChangePill';
 import { UpdateValuesRow } from '../../components/UpdateValuesRow/UpdateValuesRow';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
-import {
-  selectSummary,
-  selectTotalChange,
-} from '../../store/figures/figureSelectors';
+import { selectSummary } from '../../store/figures/figureSelectors';
 import { updatePreferences } from '../../store/preferences/preferenceThunks';
 import { SIZE, SPACING } from '../../styles/tokens';
 
 export function PageHeadline({ viewId }: { viewId: string | undefined }) {
   const dispatch = useAppDispatch();
-  const { areAmountsHidden, formatShortDate } = useFormatters();
+  const { areAmountsHidden } = useFormatters();
   const summary = useAppSelector(state => selectSummary(state, { viewId }));
-  const change = useAppSelector(state => selectTotalChange(state, { viewId }));
   const label = summary.hasLoans ? 'Net worth' : 'Total value';
 
   return (
@@ -42,12 +38,7 @@ export function PageHeadline({ viewId }: { viewId: string | undefined }) {
       </View>
       <TotalAmount amount={summary.total} label={label} />
       <UpdateValuesRow scope={{ viewId }}>
-        {change && (
-          <TrendPill
-            amount={change.amount}
-            caption={`since ${formatShortDate(change.previousDate)}`}
-          />
-        )}
+        <ChangePill scope={{ viewId }} />
       </UpdateValuesRow>
     </>
   );

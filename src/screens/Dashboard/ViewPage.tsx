@@ -24,7 +24,7 @@ interface ViewPageProps {
   viewId: string | undefined;
 }
 
-export const ViewPage = memo(function ViewPage({ viewId }: ViewPageProps) {
+function ViewPageContent({ viewId }: ViewPageProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const hasAccounts = useAppSelector(state => selectAccounts(state).length > 0);
   const hasHoldings = useAppSelector(
@@ -54,4 +54,6 @@ export const ViewPage = memo(function ViewPage({ viewId }: ViewPageProps) {
       <AccountList viewId={viewId} />
     </PageFrame>
   );
-});
+}
+
+export const ViewPage = memo(ViewPageContent);

@@ -4,26 +4,19 @@ import { Card } from '../../components/Card/Card';
 import { RowGroup } from '../../components/Card/RowGroup';
 import { Row } from '../../components/Row/Row';
 import type { Account } from '../../domain/household/entities';
-import { toPercent } from '../../domain/returns/annualRate';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RouteParams } from '../../navigation/routes';
-import {
-  selectAnnualRate,
-  selectSummary,
-} from '../../store/figures/figureSelectors';
+import { selectSummary } from '../../store/figures/figureSelectors';
 
-interface AccountFactsProps {
+interface AccountFooterProps {
   account: Account;
   scope: RouteParams['AccountDetail'];
 }
 
-/** The cards under the holdings: closed holdings, returns and the note. */
-export function AccountFacts({ account, scope }: AccountFactsProps) {
+/** The cards under the holdings: closed holdings and the note. */
+export function AccountFooter({ account, scope }: AccountFooterProps) {
   const navigation = useNavigation();
-  const { formatMoney, formatSignedPercent } = useFormatters();
   const summary = useAppSelector(state => selectSummary(state, scope));
-  const rate = useAppSelector(state => selectAnnualRate(state, scope));
   // The row stays when the view hides them all, so that they can be reached.
   const totalClosedCount = useAppSelector(
     state => selectSummary(state, { accountId: account.id }).closedHoldingCount,
@@ -43,17 +36,6 @@ export function AccountFacts({ account, scope }: AccountFactsProps) {
             hasChevron
             onPress={() => navigation.navigate('ClosedHoldings', scope)}
           />
-        </RowGroup>
-      )}
-      {summary.hasInvestments && (
-        <RowGroup>
-          <Row title="Paid in" amount={formatMoney(summary.netContribution)} />
-          {rate !== null && (
-            <Row
-              title="Yearly return"
-              amount={formatSignedPercent(toPercent(rate))}
-            />
-          )}
         </RowGroup>
       )}
       {account.note !== null && (
