@@ -16,6 +16,7 @@ export interface FieldLabelProps {
 
 interface FieldProps extends FieldLabelProps {
   children: ReactNode;
+  isMessageHidden?: boolean;
   ref?: Ref<View>;
 }
 
@@ -23,6 +24,7 @@ interface FieldProps extends FieldLabelProps {
 export function Field({
   label,
   isLabelHidden = false,
+  isMessageHidden = false,
   isOptional = false,
   hint,
   error,
@@ -48,7 +50,7 @@ export function Field({
         </View>
       )}
       {children}
-      {message !== undefined && (
+      {message !== undefined && !isMessageHidden && (
         <AppText
           variant="caption"
           color={error === undefined ? 'textSecondary' : 'negative'}>

@@ -13,6 +13,8 @@ export interface TextFieldProps
   onBlur?: () => void;
   leading?: ReactNode;
   trailing?: ReactNode;
+  /** For a narrow field in a list row, which shows `error` itself. */
+  isCompact?: boolean;
 }
 
 export function TextField({
@@ -25,6 +27,7 @@ export function TextField({
   onBlur,
   leading,
   trailing,
+  isCompact = false,
   style,
   ...inputProps
 }: TextFieldProps) {
@@ -51,12 +54,14 @@ export function TextField({
       ref={fieldRef}
       label={label}
       isLabelHidden={isLabelHidden}
+      isMessageHidden={isCompact}
       isOptional={isOptional}
       hint={hint}
       error={error}>
       <View
         style={[
           styles.box,
+          isCompact && styles.compactBox,
           isFocused && styles.focusedBox,
           error !== undefined && styles.invalidBox,
         ]}>
@@ -76,6 +81,7 @@ export function TextField({
           onBlur={handleBlur}
           style={[
             styles.input,
+            isCompact && styles.compactInput,
             inputProps.multiline && styles.multilineInput,
             style,
           ]}

@@ -18,6 +18,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  compactBox: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACING.md },
   // The inset shadow thickens the border without moving the content.
   focusedBox: {
     borderColor: colors.primary,
@@ -37,6 +38,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     fontSize: TYPOGRAPHY.input.fontSize,
     color: colors.text,
   },
+  compactInput: { paddingVertical: SPACING.sm },
   multilineInput: { minHeight: 92, textAlignVertical: 'top' },
   pickerButton: {
     flex: 1,
