@@ -3,6 +3,7 @@ import { DonutChart } from 'react-native-chart-kit/v2';
 import { AppText } from '../../components/AppText/AppText';
 import { centsToNumber, type Cents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
+import { SPACING } from '../../styles/tokens';
 import { useTheme } from '../../styles/useTheme';
 import type { AllocationSlice } from './allocationSlices';
 
@@ -60,4 +61,10 @@ export function AllocationRing({ slices, assets }: AllocationRingProps) {
   );
 }
 
-const styles = StyleSheet.create({ centered: { alignItems: 'center' } });
+const styles = StyleSheet.create({
+  centered: {
+    alignItems: 'center',
+    paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
+  },
+});

@@ -2,11 +2,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card } from '../../components/Card/Card';
 import { RowGroup } from '../../components/Card/RowGroup';
-import { ColorDot } from '../../components/ColorDot/ColorDot';
-import { Row } from '../../components/Row/Row';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import { hasMultiplePeople } from '../../domain/household/household';
-import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   selectScopeHoldings,
@@ -16,6 +13,7 @@ import { selectBalanceSheet } from '../../store/figures/returnsSelectors';
 import { selectPeople } from '../../store/selectors';
 import { SPACING } from '../../styles/tokens';
 import { AllocationRing } from './AllocationRing';
+import { AllocationRow } from './AllocationRow';
 import {
   listAllocationSlices,
   type AllocationDimension,
@@ -30,7 +28,6 @@ const DIMENSIONS = [
 ] as const;
 
 export function AllocationSection({ scope }: { scope: Scope }) {
-  const { formatMoney, formatPercent } = useFormatters();
   const [dimension, setDimension] = useState<AllocationDimension>('type');
   const people = useAppSelector(selectPeople);
   const holdings = useAppSelector(state => selectScopeHoldings(state, scope));
@@ -65,13 +62,7 @@ export function AllocationSection({ scope }: { scope: Scope }) {
             <AllocationRing slices={slices} assets={balance.assets} />
             <RowGroup variant="plain">
               {slices.map(slice => (
-                <Row
-                  key={slice.key}
-                  leading={<ColorDot color={slice.color} />}
-                  title={slice.name}
-                  subtitle={formatPercent(slice.percent)}
-                  amount={formatMoney(slice.value)}
-                />
+                <AllocationRow key={slice.key} slice={slice} />
               ))}
             </RowGroup>
           </Card>
@@ -84,5 +75,5 @@ export function AllocationSection({ scope }: { scope: Scope }) {
 
 const styles = StyleSheet.create({
   cards: { gap: SPACING.lg },
-  shares: { gap: SPACING.xs, paddingBottom: 2 },
+  shares: { gap: 0, paddingBottom: 2 },
 });

@@ -29,14 +29,14 @@ export function BreakdownCard({ scope }: { scope: Scope }) {
         <FigureRow
           title="New holdings"
           figure={formatSignedMoney(breakdown.newHoldingValue)}
-          explanation="The first value of each investment added since."
+          explanation="The first value of each investment you added."
         />
       )}
       {summary.hasInvestments && (
         <FigureRow
           title="Paid in"
           figure={formatSignedMoney(breakdown.netContribution)}
-          explanation="Contributions since then, minus withdrawals."
+          explanation="Further contributions, minus withdrawals."
         />
       )}
       {summary.hasCash && (

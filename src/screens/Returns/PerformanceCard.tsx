@@ -14,7 +14,7 @@ import { FigureRow } from './FigureRow';
 const RATE_EXPLANATION =
   'The steady yearly interest that would give the same growth, counting when you paid in and took out.';
 const MISSING_RATE_EXPLANATION =
-  'Shown once money has been invested for a full year within this period, and a rate fits your records.';
+  'Shown when this period covers a full year of investing and a rate can be worked out.';
 
 function explainGain(openingGain: Cents, { formatMoney }: Formatters): string {
   const definition =

@@ -1,6 +1,5 @@
 import { memo } from 'react';
 import { View } from 'react-native';
-import { Row } from '../../components/Row/Row';
 import type { HoldingFigures } from '../../domain/figures/holdingFigures';
 import {
   calculateAnnualRate,
@@ -9,8 +8,9 @@ import {
 import type { YearGrowth } from '../../domain/returns/growth';
 import { useFormatters } from '../../hooks/useFormatters';
 import { getSignColor } from '../../styles/theme';
-import { RADIUS } from '../../styles/tokens';
+import { RADIUS, SPACING } from '../../styles/tokens';
 import { createStylesHook } from '../../styles/useTheme';
+import { FigureLine } from './FigureLine';
 
 interface YearGrowthRowProps {
   growth: YearGrowth;
@@ -27,40 +27,37 @@ export const YearGrowthRow = memo(function YearGrowthRowContent({
   const { formatSignedMoney, formatSignedPercent } = useFormatters();
   // Solved here, so that collapsed years cost no time.
   const percent = toPercent(calculateAnnualRate(holdings, period));
-  const texts = {
-    title: isCurrentYear ? `${year} so far` : String(year),
-    amount: formatSignedMoney(periodGain),
-    detail: percent === null ? undefined : formatSignedPercent(percent),
-  };
+  const title = isCurrentYear ? `${year} so far` : String(year);
+  const note = percent === null ? undefined : formatSignedPercent(percent);
+  const figure = formatSignedMoney(periodGain);
 
   return (
-    <Row
-      {...texts}
-      amountColor={getSignColor(periodGain)}
-      subtitle={
-        <View style={styles.track}>
-          <View
-            style={[
-              styles.bar,
-              periodGain < 0n && styles.lossBar,
-              { width: `${relativeSize * 100}%` },
-            ]}
-          />
-        </View>
-      }
-    />
+    <View
+      accessible
+      aria-label={[title, figure, note].filter(Boolean).join(', ')}
+      style={styles.row}>
+      <FigureLine
+        title={title}
+        note={note}
+        figure={figure}
+        figureColor={getSignColor(periodGain)}
+      />
+      <View style={styles.track}>
+        <View
+          style={[
+            styles.bar,
+            periodGain < 0n && styles.lossBar,
+            { width: `${relativeSize * 100}%` },
+          ]}
+        />
+      </View>
+    </View>
   );
 });
 
 const useStyles = createStylesHook(({ colors }) => ({
-  // A fixed width keeps the bars comparable beside amounts of any length.
-  track: {
-    width: 120,
-    maxWidth: '100%',
-    marginVertical: 4,
-    borderRadius: RADIUS.pill,
-    backgroundColor: colors.fill,
-  },
+  row: { gap: SPACING.sm, paddingTop: SPACING.md, paddingBottom: SPACING.lg },
+  track: { borderRadius: RADIUS.pill, backgroundColor: colors.fill },
   bar: { height: 6, borderRadius: RADIUS.pill, backgroundColor: colors.chart },
   lossBar: { backgroundColor: colors.negative },
 }));

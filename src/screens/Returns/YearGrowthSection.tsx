@@ -1,13 +1,14 @@
-import { useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button/Button';
 import { RowGroup } from '../../components/Card/RowGroup';
+import { listGrowthByYear } from '../../domain/returns/growth';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   selectScopeHoldings,
   type Scope,
 } from '../../store/figures/figureSelectors';
-import { selectGrowthByYear } from '../../store/figures/returnsSelectors';
+import { selectToday } from '../../store/selectors';
 import { SectionHeading } from './SectionHeading';
 import { YearGrowthRow } from './YearGrowthRow';
 
@@ -15,8 +16,16 @@ const COLLAPSED_YEAR_COUNT = 6;
 
 export function YearGrowthSection({ scope }: { scope: Scope }) {
   const [isExpanded, setIsExpanded] = useState(false);
-  const holdings = useAppSelector(state => selectScopeHoldings(state, scope));
-  const years = useAppSelector(state => selectGrowthByYear(state, scope));
+  const today = useAppSelector(selectToday);
+  // The costliest section starts off screen, so it renders in the background.
+  const holdings = useDeferredValue(
+    useAppSelector(state => selectScopeHoldings(state, scope)),
+    [],
+  );
+  const years = useMemo(
+    () => listGrowthByYear(holdings, today),
+    [holdings, today],
+  );
   if (years.length === 0) {
     return null;
   }

@@ -4,7 +4,6 @@ import { calculateAnnualRate } from '../../domain/returns/annualRate';
 import {
   calculateOpeningGain,
   listGrowthByHolding,
-  listGrowthByYear,
 } from '../../domain/returns/growth';
 import { getPeriod } from '../../domain/returns/period';
 import { calculatePeriodBreakdown } from '../../domain/returns/periodBreakdown';
@@ -30,11 +29,6 @@ export const selectPeriodAnnualRate = createSelector(
 export const selectGrowthByHolding = createSelector(
   [selectScopeHoldings, selectPeriod],
   listGrowthByHolding,
-);
-
-export const selectGrowthByYear = createSelector(
-  [selectScopeHoldings, selectToday],
-  listGrowthByYear,
 );
 
 export const selectOpeningGain = createSelector(
