@@ -8,6 +8,8 @@ export interface HoldingListItem {
   readonly figures: HoldingFigures;
   readonly isFirstInAccount: boolean;
   readonly isLastInAccount: boolean;
+  /** Another holding of the account has the same name. */
+  readonly isNameAmbiguous: boolean;
 }
 
 function compareAccounts(first: Account, second: Account): number {
@@ -29,6 +31,10 @@ export function listOpenHoldingsByAccount(
         figures,
         isFirstInAccount: index === 0,
         isLastInAccount: index === members.length - 1,
+        isNameAmbiguous: members.some(
+          other =>
+            other !== figures && other.holding.name === figures.holding.name,
+        ),
       })),
     );
 }

@@ -1,15 +1,14 @@
 import type { Holding } from '../household/entities';
 
-/** The text fields of a row, in focus order. */
-export const DRAFT_FIELDS = [
-  'priceOrValue',
-  'units',
-  'tradeAmount',
-  'totalPaidIn',
-  'cashFlowAmount',
-] as const;
+/** A row shows at most one of these money fields. */
+export type AmountField = 'tradeAmount' | 'totalPaidIn' | 'cashFlowAmount';
 
-export type DraftField = (typeof DRAFT_FIELDS)[number];
+export type DraftField = 'priceOrValue' | 'units' | AmountField;
+
+export interface FieldAddress {
+  readonly holdingId: string;
+  readonly field: DraftField;
+}
 
 /** The unsaved input for one holding. An empty text means the default. */
 export interface ValueDraft extends Readonly<Record<DraftField, string>> {
@@ -39,12 +38,6 @@ const EMPTY_DRAFT: ValueDraft = {
 
 export function getDraft(drafts: ValueDrafts, holdingId: string): ValueDraft {
   return drafts[holdingId] ?? EMPTY_DRAFT;
-}
-
-export function hasDraftInput(draft: ValueDraft): boolean {
-  return (
-    draft.isUnchanged || DRAFT_FIELDS.some(field => draft[field].trim() !== '')
-  );
 }
 
 function getPriceSymbol({ mode, symbol }: Holding): string | undefined {

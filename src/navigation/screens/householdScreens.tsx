@@ -1,5 +1,6 @@
 import { AssignOwnersScreen } from '../../screens/AssignOwners/AssignOwnersScreen';
 import { PeopleScreen } from '../../screens/People/PeopleScreen';
+import { UpdateValuesScreen } from '../../screens/UpdateValues/UpdateValuesScreen';
 import { ViewEditorScreen } from '../../screens/ViewEditor/ViewEditorScreen';
 import { ViewsScreen } from '../../screens/Views/ViewsScreen';
 import { Stack } from '../Stack';
@@ -10,5 +11,6 @@ export const householdScreens = (
     <Stack.Screen name="AssignOwners" component={AssignOwnersScreen} />
     <Stack.Screen name="Views" component={ViewsScreen} />
     <Stack.Screen name="ViewEditor" component={ViewEditorScreen} />
+    <Stack.Screen name="UpdateValues" component={UpdateValuesScreen} />
   </>
 );

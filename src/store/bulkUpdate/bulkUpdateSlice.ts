@@ -1,16 +1,11 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import {
   getDraft,
-  type DraftField,
+  type FieldAddress,
   type ValueDraft,
   type ValueDrafts,
 } from '../../domain/bulkUpdate/valueDraft';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
-
-export interface FieldAddress {
-  readonly holdingId: string;
-  readonly field: DraftField;
-}
 
 /**
  * The unsaved input of Update values. It is kept outside the rows because the
@@ -68,7 +63,7 @@ const bulkUpdateSlice = createSlice({
         state.expandedIds[payload.holdingId] = true;
       }
     },
-    bulkUpdateClosed: () => initialState,
+    bulkUpdateReset: () => initialState,
   },
 });
 
@@ -78,7 +73,7 @@ export const {
   rowToggled,
   activeFieldChanged,
   saveRefused,
-  bulkUpdateClosed,
+  bulkUpdateReset,
 } = bulkUpdateSlice.actions;
 
 export const bulkUpdateReducer = bulkUpdateSlice.reducer;

@@ -1,0 +1,124 @@
+import { View } from 'react-native';
+import { Field } from '../../components/Field/Field';
+import { SwitchRow } from '../../components/Row/SwitchRow';
+import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
+import type { DraftEvaluation } from '../../domain/bulkUpdate/evaluateDraft';
+import type {
+  DraftField,
+  ValueDraft,
+} from '../../domain/bulkUpdate/valueDraft';
+import type { HoldingFigures } from '../../domain/figures/holdingFigures';
+import { fromCents } from '../../domain/numbers/money';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useAppDispatch } from '../../hooks/useStore';
+import { draftsChanged } from '../../store/bulkUpdate/bulkUpdateSlice';
+import { DraftNumberField } from './DraftNumberField';
+import { formatUnitCount, getValueNoun } from './rowTexts';
+import { styles } from './styles';
+
+const DIRECTIONS = [
+  { value: 'in', label: 'Paid in' },
+  { value: 'out', label: 'Taken out' },
+] as const;
+
+interface RowDetailsProps {
+  figures: HoldingFigures;
+  draft: ValueDraft;
+  evaluation: DraftEvaluation;
+  error: { field: DraftField; message: string } | null;
+  onUnchangedChange: (isUnchanged: boolean) => void;
+  onNext: () => void;
+}
+
+/** The fields of an expanded row. */
+export function RowDetails({
+  figures,
+  draft,
+  evaluation: { facts, outcome },
+  error,
+  onUnchangedChange,
+  onNext,
+}: RowDetailsProps) {
+  const { holding } = figures;
+  const { fields, trade, earlierHistory, laterUnitsQuestion } = facts;
+  const dispatch = useAppDispatch();
+  const formatters = useFormatters();
+  const defaultTradeAmount =
+    outcome.status === 'valid' ? outcome.defaultTradeAmount : null;
+
+  function changeDraft(patch: Partial<ValueDraft>) {
+    dispatch(draftsChanged({ holdingIds: [holding.id], patch }));
+  }
+
+  function bindField(field: DraftField) {
+    return {
+      holding,
+      field,
+      value: draft[field],
+      error: error?.field === field ? error.message : undefined,
+      onChangeText: (text: string) => changeDraft({ [field]: text }),
+      onSubmitEditing: onNext,
+    };
+  }
+
+  return (
+    <View style={styles.details}>
+      <SwitchRow
+        title={`The ${getValueNoun(figures)} is unchanged`}
+        isOn={draft.isUnchanged}
+        isDisabled={facts.currentPriceOrValue === null && !draft.isUnchanged}
+        onChange={onUnchangedChange}
+      />
+      {fields.includes('units') && (
+        <DraftNumberField
+          label="Units"
+          defaultNumber={facts.heldUnits}
+          {...bindField('units')}
+        />
+      )}
+      {laterUnitsQuestion && null}
+      {trade && fields.includes('tradeAmount') && (
+        <DraftNumberField
+          label={
+            trade.isIncrease
+              ? `Paid for the ${formatUnitCount(trade.unitCount, formatters, 'new ')}`
+              : `Received for the ${formatUnitCount(trade.unitCount, formatters)}`
+          }
+          defaultNumber={
+            defaultTradeAmount === null ? null : fromCents(defaultTradeAmount)
+          }
+          {...bindField('tradeAmount')}
+        />
+      )}
+      {earlierHistory && fields.includes('totalPaidIn') && (
+        <DraftNumberField
+          label={`Paid in up to ${formatters.formatDate(earlierHistory.endDate)}`}
+          hint="Left as it is, today’s gain stays the same."
+          defaultNumber={fromCents(earlierHistory.totalPaidIn)}
+          {...bindField('totalPaidIn')}
+        />
+      )}
+      {fields.includes('cashFlowAmount') && (
+        <>
+          <SegmentedControl
+            label="Direction"
+            options={DIRECTIONS}
+            value={draft.isWithdrawal ? 'out' : 'in'}
+            onChange={value => changeDraft({ isWithdrawal: value === 'out' })}
+          />
+          <DraftNumberField
+            label={draft.isWithdrawal ? 'Amount taken out' : 'Amount paid in'}
+            isOptional
+            hint={
+              holding.mode === 'units'
+                ? 'With the same units, this is a fee or a paid-out dividend.'
+                : 'The value above already includes it.'
+            }
+            defaultNumber={null}
+            {...bindField('cashFlowAmount')}
+          />
+        </>
+      )}
+    </View>
+  );
+}

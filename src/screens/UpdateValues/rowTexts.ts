@@ -1,0 +1,123 @@
+import type {
+  DraftEvaluation,
+  ValidOutcome,
+} from '../../domain/bulkUpdate/evaluateDraft';
+import type { DraftFacts } from '../../domain/bulkUpdate/draftFacts';
+import type { ValueDraft } from '../../domain/bulkUpdate/valueDraft';
+import type { HoldingFigures } from '../../domain/figures/holdingFigures';
+import {
+  getAbsoluteCents,
+  toCents,
+  type DecimalString,
+} from '../../domain/numbers/money';
+import type { Formatters } from '../../hooks/useFormatters';
+import { getSignColor, type ThemeColor } from '../../styles/theme';
+
+interface ColoredText {
+  text: string;
+  color: ThemeColor;
+}
+
+export function getValueNoun({ holding, kind }: HoldingFigures): string {
+  if (kind === 'loan') {
+    return 'amount owed';
+  }
+  return holding.mode === 'units' ? 'price' : 'value';
+}
+
+export function formatUnitCount(
+  units: DecimalString,
+  { formatUnits }: Formatters,
+  adjective = '',
+): string {
+  const count = formatUnits(units);
+  return `${count} ${adjective}${count === '1' ? 'unit' : 'units'}`;
+}
+
+function describeLastValuation(
+  { holding, kind, isStale, latestValuation, today }: HoldingFigures,
+  { currentValuation }: DraftFacts,
+  { formatAge, formatShortDate }: Formatters,
+): ColoredText {
+  if (!currentValuation) {
+    return { text: 'No earlier value', color: 'textSecondary' };
+  }
+  const { date } = currentValuation;
+  const valuedLabel = kind === 'loan' ? 'Owed' : 'Value';
+  const label = holding.mode === 'units' ? 'price' : valuedLabel;
+  if (isStale && currentValuation === latestValuation) {
+    return { text: `${label} ${formatAge(date)}`, color: 'warning' };
+  }
+  const dateText = date === today ? 'today' : `on ${formatShortDate(date)}`;
+  return { text: `${label} ${dateText}`, color: 'textSecondary' };
+}
+
+function describeChange(
+  { kind }: HoldingFigures,
+  { change, value }: ValidOutcome,
+  { formatMoney, formatSignedMoney }: Formatters,
+): ColoredText {
+  if (change === null) {
+    return { text: formatMoney(value), color: 'textSecondary' };
+  }
+  if (change === 0n) {
+    return { text: 'Unchanged', color: 'positive' };
+  }
+  const text =
+    kind === 'loan'
+      ? `${formatMoney(getAbsoluteCents(change))} ${change > 0n ? 'less' : 'more'} owed`
+      : formatSignedMoney(change);
+  return { text, color: getSignColor(change) };
+}
+
+/** The line under the name: the units, then the last value's age or the change. */
+export function describeRowStatus(
+  figures: HoldingFigures,
+  { facts, outcome }: DraftEvaluation,
+  formatters: Formatters,
+): ColoredText & { prefix: string } {
+  const isValid = outcome.status === 'valid';
+  const units = (isValid ? outcome.input.units : undefined) ?? facts.heldUnits;
+  return {
+    prefix: units === null ? '' : `${formatUnitCount(units, formatters)} · `,
+    ...(isValid
+      ? describeChange(figures, outcome, formatters)
+      : describeLastValuation(figures, facts, formatters)),
+  };
+}
+
+/** The hints under a valid row. None of them blocks saving. */
+export function listRowNotes(
+  { holding }: HoldingFigures,
+  { priceSourceId }: ValueDraft,
+  { facts: { replacedValuation }, outcome }: DraftEvaluation,
+  { formatMoney }: Formatters,
+): ColoredText[] {
+  if (outcome.status !== 'valid') {
+    return [];
+  }
+  const { largeChange, input } = outcome;
+  const isPriceCopied = priceSourceId !== holding.id;
+  const notes: ColoredText[] = [];
+  const addNote = (text: string, color: ThemeColor = 'textSecondary') =>
+    notes.push({ text, color });
+
+  if (isPriceCopied) {
+    addNote(`Filled in from your price for ${holding.symbol}.`);
+  } else if (largeChange) {
+    const size = largeChange === 'doubled' ? 'more than double' : 'under half';
+    addNote(`That is ${size} the last value. Check for a typo.`, 'warning');
+  }
+  if (input.cashFlowAmount) {
+    const label = input.cashFlowAmount > 0n ? 'paid in' : 'taken out';
+    addNote(
+      `Includes ${formatMoney(getAbsoluteCents(input.cashFlowAmount))} ${label}.`,
+    );
+  }
+  if (replacedValuation) {
+    addNote(
+      `Replaces the value of ${formatMoney(toCents(replacedValuation.value))} on this date.`,
+    );
+  }
+  return notes;
+}

@@ -1,0 +1,67 @@
+import { useCallback, useEffect, useRef } from 'react';
+import type { FlatList } from 'react-native';
+import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
+import type { DraftField } from '../../domain/bulkUpdate/valueDraft';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectActiveField } from '../../store/bulkUpdate/bulkUpdateSelectors';
+import { SIZE } from '../../styles/tokens';
+import { useReducedMotion } from 'react-native-reanimated';
+
+const RETRY_DELAY_MS = 100;
+
+/** An expanded row can be taller than the space above the keyboard. */
+function getRowAlignment(field: DraftField) {
+  if (field === 'priceOrValue') {
+    return { viewPosition: 0, viewOffset: SIZE.row };
+  }
+  return { viewPosition: field === 'units' ? 0.5 : 1 };
+}
+
+/**
+ * Returns the list props that keep the active field in view. Scrolling to a row
+ * mounts it, and its field then takes the focus.
+ */
+export function useActiveRowScrolling(items: readonly HoldingListItem[]) {
+  const activeField = useAppSelector(selectActiveField);
+  const isMotionReduced = useReducedMotion();
+  const listRef = useRef<FlatList<HoldingListItem>>(null);
+  const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
+
+  const scrollToActiveRow = useCallback(() => {
+    const index = items.findIndex(
+      ({ figures }) => figures.holding.id === activeField?.holdingId,
+    );
+    if (activeField && index !== -1) {
+      listRef.current?.scrollToIndex({
+        index,
+        animated: !isMotionReduced,
+        ...getRowAlignment(activeField.field),
+      });
+    }
+  }, [items, activeField, isMotionReduced]);
+
+  useEffect(() => {
+    scrollToActiveRow();
+    return () => clearTimeout(retryTimerRef.current);
+  }, [scrollToActiveRow]);
+
+  /** The row has not been measured: scrolling towards it mounts more rows. */
+  function handleScrollFailure(failure: {
+    index: number;
+    averageItemLength: number;
+  }) {
+    listRef.current?.scrollToOffset({
+      offset: failure.index * failure.averageItemLength,
+      animated: false,
+    });
+    clearTimeout(retryTimerRef.current);
+    retryTimerRef.current = setTimeout(scrollToActiveRow, RETRY_DELAY_MS);
+  }
+
+  return {
+    ref: listRef,
+    // The list shrinks when the keyboard opens.
+    onLayout: scrollToActiveRow,
+    onScrollToIndexFailed: handleScrollFailure,
+  };
+}

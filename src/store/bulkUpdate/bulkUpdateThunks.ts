@@ -1,0 +1,120 @@
+import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
+import { planBulkUpdate } from '../../domain/bulkUpdate/planBulkUpdate';
+import { findPriceRecipients } from '../../domain/bulkUpdate/valueDraft';
+import { formatCount } from '../../domain/formatting/textFormatters';
+import { readNumberField } from '../../domain/forms/fieldSchemas';
+import type { Holding } from '../../domain/household/entities';
+import { commitEdit } from '../household/commitEdit';
+import type { AppThunk } from '../types';
+import {
+  selectActiveField,
+  selectBulkUpdateSummary,
+  selectDraftEvaluation,
+  selectIsRowExpanded,
+} from './bulkUpdateSelectors';
+import {
+  activeFieldChanged,
+  draftsChanged,
+  saveRefused,
+} from './bulkUpdateSlice';
+
+type Items = readonly HoldingListItem[];
+
+/** Sets a row's text, and copies a valid price to the untouched rows of its symbol. */
+export function enterPriceOrValue(
+  items: Items,
+  holding: Holding,
+  text: string,
+): AppThunk<void> {
+  return (dispatch, getState, { services }) => {
+    const recipients = findPriceRecipients(
+      holding,
+      items.map(({ figures }) => figures.holding),
+      getState().bulkUpdate.drafts,
+    );
+    const patch = {
+      priceOrValue: text,
+      priceSourceId: holding.id,
+      isUnchanged: false,
+    };
+    dispatch(draftsChanged({ holdingIds: [holding.id], patch }));
+    if (recipients.length > 0) {
+      const isValid = !readNumberField(text, 'price', services.region).error;
+      dispatch(
+        draftsChanged({
+          holdingIds: recipients.map(({ id }) => id),
+          patch: isValid ? patch : { priceOrValue: '', priceSourceId: null },
+        }),
+      );
+    }
+  };
+}
+
+/** Also clears the row's price and the copies of it. */
+export function setUnchanged(
+  items: Items,
+  holding: Holding,
+  isUnchanged: boolean,
+): AppThunk<void> {
+  return dispatch => {
+    dispatch(enterPriceOrValue(items, holding, ''));
+    dispatch(
+      draftsChanged({ holdingIds: [holding.id], patch: { isUnchanged } }),
+    );
+  };
+}
+
+/** Activates the following field and returns true, or false after the last one. */
+export function activateNextField(items: Items): AppThunk<boolean> {
+  return (dispatch, getState, { services }) => {
+    const state = getState();
+    const active = selectActiveField(state);
+    const rowIndex = items.findIndex(
+      ({ figures }) => figures.holding.id === active?.holdingId,
+    );
+    const item = items[rowIndex];
+    if (active && item && selectIsRowExpanded(state, active.holdingId)) {
+      const { fields } = selectDraftEvaluation(
+        state,
+        services.region,
+        item.figures,
+      ).facts;
+      const field = fields[fields.indexOf(active.field) + 1];
+      if (field) {
+        dispatch(activeFieldChanged({ ...active, field }));
+        return true;
+      }
+    }
+    const holdingId = items[rowIndex + 1]?.figures.holding.id;
+    dispatch(
+      activeFieldChanged(
+        holdingId ? { holdingId, field: 'priceOrValue' } : null,
+      ),
+    );
+    return holdingId !== undefined;
+  };
+}
+
+/** Saves every filled row in one transaction, or activates the first invalid field. */
+export function saveBulkUpdate(items: Items): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { services }) => {
+    const { inputs, firstInvalidField } = selectBulkUpdateSummary(
+      getState(),
+      services.region,
+      items,
+    );
+    if (firstInvalidField) {
+      dispatch(saveRefused({ ...firstInvalidField }));
+      return false;
+    }
+    return dispatch(
+      commitEdit(
+        (household, context) => planBulkUpdate(household, inputs, context),
+        {
+          message: `${formatCount(inputs.length, 'value')} saved`,
+          canUndo: true,
+        },
+      ),
+    );
+  };
+}
