@@ -6,9 +6,9 @@ import {
   planValueUpdate,
   type ValueUpdateInput,
 } from '../holdings/planValueUpdate';
-import { createMeasurement } from '../holdings/records';
+import { createMeasurement, toCashFlowAmount } from '../holdings/records';
 import { isRefusal, type Refusal } from '../holdings/refusal';
-import { calculateTradeAmount } from '../holdings/unitChange';
+import { calculateTradeAmount, toTradeAmount } from '../holdings/unitChange';
 import {
   getAbsoluteCents,
   toCents,
@@ -21,11 +21,11 @@ import {
   type DraftContext,
   type DraftFacts,
 } from './draftFacts';
-import type { DraftField, ValueDraft } from './valueDraft';
+import type { DraftControl, DraftField, ValueDraft } from './valueDraft';
 
 interface InvalidOutcome {
   readonly status: 'invalid';
-  readonly field: DraftField;
+  readonly field: DraftControl;
   /** A message for users, or the refusal of the edit rule. */
   readonly cause: string | Refusal;
 }
@@ -51,7 +51,7 @@ export interface DraftEvaluation {
 type DraftNumbers = Partial<Record<DraftField, DecimalString>>;
 
 function createInvalidOutcome(
-  field: DraftField,
+  field: DraftControl,
   cause: string | Refusal,
 ): InvalidOutcome {
   return { status: 'invalid', field, cause };
@@ -62,12 +62,9 @@ function getCashFlowAmount(
   draft: ValueDraft,
   { trade }: DraftFacts,
 ): Cents | undefined {
-  const amount = tradeAmount ?? cashFlowAmount;
-  if (amount === undefined) {
-    return undefined;
-  }
-  const isWithdrawal = trade ? !trade.isIncrease : draft.isWithdrawal;
-  return isWithdrawal ? -toCents(amount) : toCents(amount);
+  return cashFlowAmount === undefined
+    ? toTradeAmount(trade, tradeAmount)
+    : toCashFlowAmount(cashFlowAmount, !draft.isWithdrawal);
 }
 
 function evaluateInput(
@@ -142,7 +139,7 @@ function getOutcome(
     draft.updatesLaterUnits ?? facts.laterUnitsQuestion?.suggestedAnswer;
   if (updatesLaterUnits === null) {
     return createInvalidOutcome(
-      'units',
+      'updatesLaterUnits',
       'Choose whether the later values change too.',
     );
   }

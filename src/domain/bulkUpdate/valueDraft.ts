@@ -5,9 +5,12 @@ export type AmountField = 'tradeAmount' | 'totalPaidIn' | 'cashFlowAmount';
 
 export type DraftField = 'priceOrValue' | 'units' | AmountField;
 
+/** A text field, or the question about later valuations. */
+export type DraftControl = DraftField | 'updatesLaterUnits';
+
 export interface FieldAddress {
   readonly holdingId: string;
-  readonly field: DraftField;
+  readonly field: DraftControl;
 }
 
 /** The unsaved input for one holding. An empty text means the default. */

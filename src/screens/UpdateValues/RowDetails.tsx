@@ -1,9 +1,14 @@
 import { View } from 'react-native';
-import { Field } from '../../components/Field/Field';
+import { AnswerField } from '../../components/HoldingFields/AnswerField';
+import {
+  describeLaterUnitsQuestion,
+  describeTradeField,
+} from '../../components/HoldingFields/editTexts';
 import { SwitchRow } from '../../components/Row/SwitchRow';
 import { SegmentedControl } from '../../components/SegmentedControl/SegmentedControl';
 import type { DraftEvaluation } from '../../domain/bulkUpdate/evaluateDraft';
 import type {
+  DraftControl,
   DraftField,
   ValueDraft,
 } from '../../domain/bulkUpdate/valueDraft';
@@ -13,7 +18,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch } from '../../hooks/useStore';
 import { draftsChanged } from '../../store/bulkUpdate/bulkUpdateSlice';
 import { DraftNumberField } from './DraftNumberField';
-import { formatUnitCount, getValueNoun } from './rowTexts';
+import { getValueNoun } from './rowTexts';
 import { styles } from './styles';
 
 const DIRECTIONS = [
@@ -25,7 +30,7 @@ interface RowDetailsProps {
   figures: HoldingFigures;
   draft: ValueDraft;
   evaluation: DraftEvaluation;
-  error: { field: DraftField; message: string } | null;
+  error: { field: DraftControl; message: string } | null;
   onUnchangedChange: (isUnchanged: boolean) => void;
   onNext: () => void;
 }
@@ -50,12 +55,16 @@ export function RowDetails({
     dispatch(draftsChanged({ holdingIds: [holding.id], patch }));
   }
 
+  function getError(control: DraftControl) {
+    return error?.field === control ? error.message : undefined;
+  }
+
   function bindField(field: DraftField) {
     return {
       holding,
       field,
       value: draft[field],
-      error: error?.field === field ? error.message : undefined,
+      error: getError(field),
       onChangeText: (text: string) => changeDraft({ [field]: text }),
       onSubmitEditing: onNext,
     };
@@ -76,24 +85,27 @@ export function RowDetails({
           {...bindField('units')}
         />
       )}
-      {laterUnitsQuestion && null}
       {trade && fields.includes('tradeAmount') && (
         <DraftNumberField
-          label={
-            trade.isIncrease
-              ? `Paid for the ${formatUnitCount(trade.unitCount, formatters, 'new ')}`
-              : `Received for the ${formatUnitCount(trade.unitCount, formatters)}`
-          }
+          {...describeTradeField(formatters, trade)}
           defaultNumber={
             defaultTradeAmount === null ? null : fromCents(defaultTradeAmount)
           }
           {...bindField('tradeAmount')}
         />
       )}
+      {laterUnitsQuestion && (
+        <AnswerField
+          {...describeLaterUnitsQuestion(formatters, laterUnitsQuestion)}
+          value={draft.updatesLaterUnits ?? laterUnitsQuestion.suggestedAnswer}
+          error={getError('updatesLaterUnits')}
+          onChange={updatesLaterUnits => changeDraft({ updatesLaterUnits })}
+        />
+      )}
       {earlierHistory && fields.includes('totalPaidIn') && (
         <DraftNumberField
-          label={`Paid in up to ${formatters.formatDate(earlierHistory.endDate)}`}
-          hint="Left as it is, today’s gain stays the same."
+          label={`Total paid in by ${formatters.formatDate(earlierHistory.endDate)}`}
+          hint="Leave the total as it is to keep today’s gain."
           defaultNumber={fromCents(earlierHistory.totalPaidIn)}
           {...bindField('totalPaidIn')}
         />

@@ -1,3 +1,7 @@
+import {
+  describeLargeChange,
+  describeUnitCount,
+} from '../../components/HoldingFields/editTexts';
 import type {
   DraftEvaluation,
   ValidOutcome,
@@ -5,11 +9,7 @@ import type {
 import type { DraftFacts } from '../../domain/bulkUpdate/draftFacts';
 import type { ValueDraft } from '../../domain/bulkUpdate/valueDraft';
 import type { HoldingFigures } from '../../domain/figures/holdingFigures';
-import {
-  getAbsoluteCents,
-  toCents,
-  type DecimalString,
-} from '../../domain/numbers/money';
+import { getAbsoluteCents, toCents } from '../../domain/numbers/money';
 import type { Formatters } from '../../hooks/useFormatters';
 import { getSignColor, type ThemeColor } from '../../styles/theme';
 
@@ -23,15 +23,6 @@ export function getValueNoun({ holding, kind }: HoldingFigures): string {
     return 'amount owed';
   }
   return holding.mode === 'units' ? 'price' : 'value';
-}
-
-export function formatUnitCount(
-  units: DecimalString,
-  { formatUnits }: Formatters,
-  adjective = '',
-): string {
-  const count = formatUnits(units);
-  return `${count} ${adjective}${count === '1' ? 'unit' : 'units'}`;
 }
 
 function describeLastValuation(
@@ -79,7 +70,7 @@ export function describeRowStatus(
   const isValid = outcome.status === 'valid';
   const units = (isValid ? outcome.input.units : undefined) ?? facts.heldUnits;
   return {
-    prefix: units === null ? '' : `${formatUnitCount(units, formatters)} · `,
+    prefix: units === null ? '' : `${describeUnitCount(formatters, units)} · `,
     ...(isValid
       ? describeChange(figures, outcome, formatters)
       : describeLastValuation(figures, facts, formatters)),
@@ -90,12 +81,13 @@ export function describeRowStatus(
 export function listRowNotes(
   { holding }: HoldingFigures,
   { priceSourceId }: ValueDraft,
-  { facts: { replacedValuation }, outcome }: DraftEvaluation,
-  { formatMoney }: Formatters,
+  { facts: { currentValuation, replacedValuation }, outcome }: DraftEvaluation,
+  formatters: Formatters,
 ): ColoredText[] {
   if (outcome.status !== 'valid') {
     return [];
   }
+  const { formatMoney } = formatters;
   const { largeChange, input } = outcome;
   const isPriceCopied = priceSourceId !== holding.id;
   const notes: ColoredText[] = [];
@@ -104,9 +96,11 @@ export function listRowNotes(
 
   if (isPriceCopied) {
     addNote(`Filled in from your price for ${holding.symbol}.`);
-  } else if (largeChange) {
-    const size = largeChange === 'doubled' ? 'more than double' : 'under half';
-    addNote(`That is ${size} the last value. Check for a typo.`, 'warning');
+  } else if (largeChange && currentValuation) {
+    addNote(
+      describeLargeChange(formatters, largeChange, currentValuation),
+      'warning',
+    );
   }
   if (input.cashFlowAmount) {
     const label = input.cashFlowAmount > 0n ? 'paid in' : 'taken out';
@@ -116,7 +110,7 @@ export function listRowNotes(
   }
   if (replacedValuation) {
     addNote(
-      `Replaces the value of ${formatMoney(toCents(replacedValuation.value))} on this date.`,
+      `Replaces that day’s value of ${formatMoney(toCents(replacedValuation.value))}.`,
     );
   }
   return notes;

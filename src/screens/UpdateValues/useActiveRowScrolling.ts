@@ -1,16 +1,16 @@
 import { useCallback, useEffect, useRef } from 'react';
 import type { FlatList } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
 import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
-import type { DraftField } from '../../domain/bulkUpdate/valueDraft';
+import type { DraftControl } from '../../domain/bulkUpdate/valueDraft';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectActiveField } from '../../store/bulkUpdate/bulkUpdateSelectors';
 import { SIZE } from '../../styles/tokens';
-import { useReducedMotion } from 'react-native-reanimated';
 
 const RETRY_DELAY_MS = 100;
 
 /** An expanded row can be taller than the space above the keyboard. */
-function getRowAlignment(field: DraftField) {
+function getRowAlignment(field: DraftControl) {
   if (field === 'priceOrValue') {
     return { viewPosition: 0, viewOffset: SIZE.row };
   }

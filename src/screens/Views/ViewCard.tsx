@@ -54,7 +54,7 @@ export function ViewCard({
         <Pressable
           aria-hidden
           focusable={false}
-          testID={`drag-handle-${view.name}`}
+          testID="drag-handle"
           onPressIn={startDrag}
           style={styles.dragHandle}>
           <Icon name="grip-lines" size={14} color="textSecondary" />

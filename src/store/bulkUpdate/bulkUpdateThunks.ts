@@ -79,7 +79,9 @@ export function activateNextField(items: Items): AppThunk<boolean> {
         services.region,
         item.figures,
       ).facts;
-      const field = fields[fields.indexOf(active.field) + 1];
+      const field = fields.find(
+        (_, index) => fields[index - 1] === active.field,
+      );
       if (field) {
         dispatch(activeFieldChanged({ ...active, field }));
         return true;

@@ -106,7 +106,11 @@ describe('with one person remaining', () => {
     await press('Remove');
 
     const tables = await app.readTables();
-    expect(Object.values(getOwnerIdsByName(tables))).toEqual([null, null, null]);
+    expect(Object.values(getOwnerIdsByName(tables))).toEqual([
+      null,
+      null,
+      null,
+    ]);
     expect(tables.views).toEqual([{ ...views[1], personIds: [] }]);
   });
 });

@@ -21,14 +21,24 @@ describe('rows', () => {
   test('show the last price or value and its date', async () => {
     await openUpdateValues(createRowTables(ROWS));
 
-    expect(await findControl('Stock, 10 units · price on Dec 31')).toBeOnTheScreen();
-    expect(await findField('Stock, new price')).toHaveProp('placeholder', '25.00');
+    expect(
+      await findControl('Stock, 10 units · price on Dec 31'),
+    ).toBeOnTheScreen();
+    expect(await findField('Stock, new price')).toHaveProp(
+      'placeholder',
+      '25.00',
+    );
     expect(await findControl('Pension, Value on Dec 31')).toBeOnTheScreen();
-    expect(await findField('Pension, new value')).toHaveProp('placeholder', '1,000.00');
+    expect(await findField('Pension, new value')).toHaveProp(
+      'placeholder',
+      '1,000.00',
+    );
   });
 
   test('show the age of a stale value', async () => {
-    await openUpdateValues(createHoldingTables({ valuations: { '2026-08-01': '100' } }));
+    await openUpdateValues(
+      createHoldingTables({ valuations: { '2026-08-01': '100' } }),
+    );
 
     expect(await findControl('Fund, Value 5 months ago')).toBeOnTheScreen();
   });
@@ -59,7 +69,9 @@ describe('rows', () => {
   });
 
   test('exclude closed holdings', async () => {
-    await openUpdateValues(createRowTables([...ROWS, { name: 'Sold', archived: true }]));
+    await openUpdateValues(
+      createRowTables([...ROWS, { name: 'Sold', archived: true }]),
+    );
 
     expect(screen.queryByText('Sold')).toBeNull();
   });
@@ -94,7 +106,10 @@ describe('rows', () => {
 
     expect(await findControl('Stock, •••• units · ••••')).toBeOnTheScreen();
     expect(await findField('Stock, new price')).toHaveDisplayValue('••••');
-    expect(await findField('Pension, new value')).toHaveProp('placeholder', '••••');
+    expect(await findField('Pension, new value')).toHaveProp(
+      'placeholder',
+      '••••',
+    );
     expect(screen.getByLabelText('Change, ••••')).toBeOnTheScreen();
   });
 });

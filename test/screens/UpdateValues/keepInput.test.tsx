@@ -67,7 +67,9 @@ describe('typed values', () => {
 
     await app.leaveFor(600_000);
 
-    expect(await findField('Pension, new value')).toHaveDisplayValue('1,100.00');
+    expect(await findField('Pension, new value')).toHaveDisplayValue(
+      '1,100.00',
+    );
   });
 
   test('survive the app lock', async () => {
@@ -89,7 +91,9 @@ describe('typed values', () => {
     await press('Close');
     await press('Keep editing');
 
-    expect(await findField('Pension, new value')).toHaveDisplayValue('1,100.00');
+    expect(await findField('Pension, new value')).toHaveDisplayValue(
+      '1,100.00',
+    );
   });
 
   test('survive a write that fails at any statement, which saves no row', async () => {

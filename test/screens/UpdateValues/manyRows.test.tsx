@@ -37,7 +37,9 @@ test('35 holdings take one tap to open, one per row and one to save', async () =
   for (const [index, name] of names.entries()) {
     const label = `${name}, new value`;
     await tap(() => (index === 0 ? tapField(label) : press('Next')));
-    await waitFor(() => expect(getFocusedField()).toHaveProp('aria-label', label));
+    await waitFor(() =>
+      expect(getFocusedField()).toHaveProp('aria-label', label),
+    );
     await runAndSettle(() => fireEvent.changeText(getFocusedField(), '110'));
   }
   await tap(() => press('Save 35 values'));

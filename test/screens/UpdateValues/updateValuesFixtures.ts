@@ -8,19 +8,25 @@ import {
   TODAY,
 } from '../../support/factories';
 import { renderApp } from '../../support/renderApp';
-import { fill, findField, press, runAndSettle } from '../../support/userActions';
+import {
+  fill,
+  findField,
+  press,
+  runAndSettle,
+} from '../../support/userActions';
 
 /** One account whose holdings were last valued on 2026-12-31. */
 export function createRowTables(rows) {
   const account = createAccount();
-  const holdings = rows.map(({ name, symbol = null, units, archived = false }) =>
-    createHolding({
-      accountId: account.id,
-      name,
-      symbol,
-      archived,
-      mode: units ? 'units' : 'valued',
-    }),
+  const holdings = rows.map(
+    ({ name, symbol = null, units, archived = false }) =>
+      createHolding({
+        accountId: account.id,
+        name,
+        symbol,
+        archived,
+        mode: units ? 'units' : 'valued',
+      }),
   );
   return {
     accounts: [account],

@@ -120,7 +120,9 @@ describe('saving', () => {
       targetAmount: '5000.00',
       targetDate: '2026-06-30',
     });
-    const app = await renderApp({ tables: createOwnerTables({ views: [view] }) });
+    const app = await renderApp({
+      tables: createOwnerTables({ views: [view] }),
+    });
     await press('Views');
     await press(/^View, /);
 
