@@ -15,18 +15,18 @@ export function ColorPicker({ value, onChange }: ColorPickerProps) {
   return (
     <Field label="Colour">
       <View role="radiogroup" aria-label="Colour" style={styles.swatches}>
-        {PERSON_COLORS.map(color => {
-          const isSelected = color.value === value.toUpperCase();
+        {PERSON_COLORS.map(({ name, value: color }) => {
+          const isSelected = color === value.toUpperCase();
           return (
             <Touchable
-              key={color.value}
+              key={color}
               role="radio"
-              aria-label={color.name}
+              aria-label={name}
               aria-checked={isSelected}
-              onPress={() => onChange(color.value)}
+              onPress={() => onChange(color)}
               style={styles.swatchCell}>
               <View style={[styles.ring, isSelected && styles.selectedRing]}>
-                <View style={[styles.swatch, { backgroundColor: color.value }]}>
+                <View style={[styles.swatch, { backgroundColor: color }]}>
                   {isSelected && (
                     <Icon name="check" size={14} customColor={BRAND.ink} />
                   )}

@@ -52,7 +52,7 @@ function describeChange(
     return { text: formatMoney(value), color: 'textSecondary' };
   }
   if (change === 0n) {
-    return { text: 'Unchanged', color: 'positive' };
+    return { text: 'No change', color: 'positive' };
   }
   const text =
     kind === 'loan'

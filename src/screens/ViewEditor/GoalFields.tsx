@@ -1,8 +1,6 @@
-import { useWatch } from 'react-hook-form';
-import {
-  FormDateField,
-  FormNumberField,
-} from '../../components/Field/formFields';
+import { useController, useWatch } from 'react-hook-form';
+import { DateField } from '../../components/Field/DateField';
+import { FormNumberField } from '../../components/Field/formFields';
 import { GoalProgress } from '../../components/GoalProgress/GoalProgress';
 import { SectionTitle } from '../../components/SectionTitle/SectionTitle';
 import { calculateGoal } from '../../domain/figures/goal';
@@ -18,10 +16,14 @@ export function GoalFields({ control }: ViewFormProps) {
   const { formatMoney } = useFormatters();
   const today = useAppSelector(selectToday);
   const { total } = useMatchSummary(control);
-  const [targetText, targetDate] = useWatch({
+  const targetText = useWatch({ control, name: 'targetAmount' });
+  const { field: dateField, fieldState } = useController({
     control,
-    name: ['targetAmount', 'targetDate'],
+    name: 'targetDate',
+    // Whether the target is required depends on the date.
+    rules: { deps: 'targetAmount' },
   });
+  const targetDate = dateField.value;
   const targetAmount =
     readNumberField(targetText, 'money', region).value ?? null;
   const goal = calculateGoal({ targetAmount, targetDate }, total, today);
@@ -37,9 +39,11 @@ export function GoalFields({ control }: ViewFormProps) {
         isOptional
       />
       {goal && <GoalProgress goal={goal} />}
-      <FormDateField
-        control={control}
-        name="targetDate"
+      <DateField
+        value={targetDate}
+        onChange={dateField.onChange}
+        onClear={() => dateField.onChange(null)}
+        error={fieldState.error?.message}
         label="Target date"
         isOptional
         allowsFuture

@@ -35,8 +35,8 @@ export function ViewsScreen({ navigation }: ScreenProps<'Views'>) {
     () => pendingViews ?? [...savedViews],
     [pendingViews, savedViews],
   );
-  // Horizontal movement is left to the navigator's back gesture.
-  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([0, 0]), []);
+  // Taps and the horizontal back gesture must not activate the drag.
+  const panGesture = useMemo(() => Gesture.Pan().activeOffsetY([-8, 8]), []);
   const openEditor = (viewId?: string) =>
     navigation.navigate('ViewEditor', { viewId });
 
