@@ -83,9 +83,13 @@ function detectWithHeader(
   if (hasRepeatedDates && holding !== undefined) {
     return createRecordLayout(header, { ...indexes, holding }, undefined);
   }
-  return hasOtherNumbers && (units ?? price) === undefined
-    ? undefined
-    : createRecordLayout(header, indexes, defaultName);
+  // Otherwise a heading such as "Shares" or "Balance" names a holding.
+  const isSingleHolding =
+    (units !== undefined && price !== undefined) ||
+    ((value ?? amount) !== undefined && !hasOtherNumbers);
+  return isSingleHolding
+    ? createRecordLayout(header, indexes, defaultName)
+    : undefined;
 }
 
 /** Looks for a row that heads columns of dates, names and values. */

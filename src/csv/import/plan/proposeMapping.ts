@@ -79,7 +79,11 @@ export async function proposeMapping(
   );
   const getOwnerId = ({ owner }: SourceHolding) =>
     personIds && owner && personIds.get(getPersonKey(owner));
-  const sources = file.holdings.map(({ source }) => source);
+  // Among equal names, one without values was not created by an earlier import.
+  const sources = [
+    ...file.holdings.filter(({ valuations }) => valuations.length > 0),
+    ...file.holdings.filter(({ valuations }) => valuations.length === 0),
+  ].map(({ source }) => source);
   const matches = matchHoldings(sources, household, getOwnerId);
   const derived = await findDerivedHoldings(file.holdings);
   const { newAccounts, accountIds } = proposeAccounts(
