@@ -13,6 +13,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
   header: {
     paddingHorizontal: SCREEN_MARGIN,
     paddingTop: SPACING.sm,
+    paddingBottom: SPACING.xs,
     gap: SPACING.sm,
   },
   handle: {

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../../components/AppText/AppText';
 import { BrandGradient } from '../../components/BrandGradient/BrandGradient';
@@ -17,6 +17,8 @@ import type { ScreenProps } from '../../navigation/routes';
 import { completeFirstRun } from '../../store/settings/updateSettings';
 import { SPACING } from '../../styles/tokens';
 import { styles } from './styles';
+
+const SHORT_SCREEN_HEIGHT = 700;
 
 const PRIVACY_POINTS = [
   {
@@ -39,6 +41,7 @@ const PRIVACY_POINTS = [
 export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
+  const isShortScreen = useWindowDimensions().height < SHORT_SCREEN_HEIGHT;
   const { region } = useServices();
   const [currencyCode, setCurrencyCode] = useState(region.currencyCode);
   const [isPickingCurrency, setIsPickingCurrency] = useState(false);
@@ -59,27 +62,28 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
           />
         )
       }>
-      <ScrollView
-        bounces={false}
-        contentContainerStyle={[
-          styles.content,
-          { paddingBottom: insets.bottom + SPACING.sm },
-        ]}>
+      <ScrollView bounces={false}>
         <BrandGradient
-          style={[styles.hero, { paddingTop: insets.top + SPACING.xxxl }]}>
-          <Logo size={64} />
+          style={[
+            styles.hero,
+            {
+              paddingTop:
+                insets.top + (isShortScreen ? SPACING.md : SPACING.xxxl),
+            },
+          ]}>
+          <Logo size={isShortScreen ? 40 : 64} />
           <AppText
             role="heading"
-            variant="display"
+            variant={isShortScreen ? 'heading' : 'display'}
             maxFontSizeMultiplier={1.3}
-            style={styles.headline}>
+            style={!isShortScreen && styles.headline}>
             Everything you own, in&nbsp;one picture.
           </AppText>
           <AppText variant="input" color="headerTextSecondary">
             Kinworth is private by design.
           </AppText>
         </BrandGradient>
-        <View style={styles.points}>
+        <View style={[styles.points, isShortScreen && styles.compactPoints]}>
           {PRIVACY_POINTS.map(({ icon, title, subtitle }) => (
             <Row
               key={title}
@@ -89,24 +93,25 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
             />
           ))}
         </View>
-        <View style={styles.form}>
-          <PickerField
-            label="Your currency"
-            text={`${currencyCode} · ${getCurrency(currencyCode).name}`}
-            onPress={() => setIsPickingCurrency(true)}
-          />
-          <Button
-            label="Start"
-            onPress={() => dispatch(completeFirstRun(currencyCode))}
-            style={styles.startButton}
-          />
-          <Button
-            label="Restore a backup"
-            variant="text"
-            onPress={() => navigation.navigate('Restore')}
-          />
-        </View>
       </ScrollView>
+      <View
+        style={[styles.form, { paddingBottom: insets.bottom + SPACING.sm }]}>
+        <PickerField
+          label="Your currency"
+          text={`${currencyCode} · ${getCurrency(currencyCode).name}`}
+          onPress={() => setIsPickingCurrency(true)}
+        />
+        <Button
+          label="Start"
+          onPress={() => dispatch(completeFirstRun(currencyCode))}
+          style={styles.startButton}
+        />
+        <Button
+          label="Restore a backup"
+          variant="text"
+          onPress={() => navigation.navigate('Restore')}
+        />
+      </View>
     </Screen>
   );
 }
