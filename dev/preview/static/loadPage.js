@@ -24,7 +24,7 @@ function loadApp() {
   const isProduction = new URLSearchParams(location.search).has('production');
   const script = document.createElement('script');
   // `lazy` lets Metro serve SQLite's worker as a bundle of its own.
-  script.src = `/dev/index.bundle?platform=web&lazy=true&dev=${!isProduction}&minify=${isProduction}`;
+  script.src = `/dev/index.bundle?platform=web&lazy=true&dev=${!isProduction}`;
   script.onerror = () => {
     document.getElementById('load-status').textContent =
       'The bundle could not be built. The terminal shows why.';
