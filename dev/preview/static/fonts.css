@@ -19,8 +19,8 @@
 }
 
 @font-face {
-  font-family: FontAwesome6Free-Regular;
-  src: url(FontAwesome6_Regular.ttf);
+  font-family: FontAwesome6Brands-Regular;
+  src: url(FontAwesome6_Brands.ttf);
 }
 
 @font-face {
