@@ -23,6 +23,10 @@ function findFile(url) {
   if (/^\/preview\/?$/.test(pathname)) {
     return path.join(ROOT, 'dev/index.html');
   }
+  // Expo answers an unknown path with the phone app's manifest, and warns.
+  if (pathname === '/favicon.ico') {
+    return path.join(ROOT, 'assets/logo.svg');
+  }
   const fileName = /^\/preview\/([\w-]+\.\w+)$/.exec(pathname)?.[1];
   return (
     fileName &&
