@@ -13,7 +13,7 @@ export interface AccountSummary extends Summary {
   readonly account: Account;
 }
 
-export interface AccountGroup {
+interface AccountGroup {
   readonly type: AccountType;
   readonly total: Cents;
   readonly accounts: readonly AccountSummary[];

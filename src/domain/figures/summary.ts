@@ -27,7 +27,7 @@ export interface Summary {
   readonly staleSince: CalendarDate | null;
 }
 
-export interface TotalChange {
+interface TotalChange {
   readonly amount: Cents;
   readonly previousDate: CalendarDate;
 }

@@ -14,7 +14,7 @@ interface InvestmentChange {
 }
 
 /** `startTotal` and the five changes add up to `endTotal`. */
-export interface PeriodBreakdown extends InvestmentChange {
+interface PeriodBreakdown extends InvestmentChange {
   readonly startTotal: Cents;
   readonly cashChange: Cents;
   /** Positive when debt was repaid. */

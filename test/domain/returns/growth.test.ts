@@ -31,6 +31,16 @@ test('splits growth at the end of each calendar year, latest first', () => {
   ]);
 });
 
+test('sizes each year against the largest gain or loss', () => {
+  const fund = createHoldingFigures({
+    values: { '2025-06-01': '100', '2025-12-31': '60', '2026-12-31': '70' },
+  });
+
+  const years = listGrowthByYear([fund], TODAY);
+
+  expect(years.map(year => year.relativeSize)).toEqual([0, 0.25, 1]);
+});
+
 test('lists no years without an investment', () => {
   const cash = createFund('Cash', '200', { isCashBalance: true });
 
