@@ -9,14 +9,11 @@ import {
   openHolding,
   updateValue,
 } from '../support/holdingActions';
-import { fill, press } from '../support/userActions';
+import { fill, findControl, press } from '../support/userActions';
 
-async function readPastChartPoints(app) {
+async function readChartPoints(app) {
   const household = buildHousehold(await app.readTables());
-  return calculateChartPoints(
-    listHoldingFigures(household, TODAY),
-    TODAY,
-  ).slice(0, -1);
+  return calculateChartPoints(listHoldingFigures(household, TODAY), TODAY);
 }
 
 test('correcting a mistyped first price corrects its contribution', async () => {
@@ -131,12 +128,12 @@ describe('a deposit of 10,000 that is closed at 10,300', () => {
 
   test('keeps its past chart', async () => {
     const app = await openHolding(deposit);
-    const pointsBefore = await readPastChartPoints(app);
+    const pointsBefore = (await readChartPoints(app)).slice(0, -1);
 
     await closeDeposit();
 
     expect(pointsBefore).toHaveLength(12);
-    expect(await readPastChartPoints(app)).toEqual(pointsBefore);
+    expect((await readChartPoints(app)).slice(0, -1)).toEqual(pointsBefore);
   });
 
   test('reopens at 10,300.00 with the same gain', async () => {
@@ -151,4 +148,36 @@ describe('a deposit of 10,000 that is closed at 10,300', () => {
       '+$300.00 gain, +3.0%',
     ]);
   });
+});
+
+test('a holding added at 10,000 leaves an earlier gain of 100.00 as it is', async () => {
+  await openHolding({
+    account: { type: 'pension' },
+    valuations: { '2026-01-15': '1000', '2026-12-15': '1100' },
+  });
+  await press('Back');
+
+  await press('Add holding');
+  await fillFields({ Name: 'Second plan', Value: '10,000' });
+  await press('Save');
+  await press('Back');
+
+  expect(await findControl(/^Gain, \+\$100\.00/)).toBeOnTheScreen();
+});
+
+test('moving 5,000 from a closed holding to a new one keeps the chart flat', async () => {
+  const app = await openHolding({
+    account: { type: 'deposit' },
+    valuations: { '2026-01-15': '5000' },
+  });
+  await press('Close holding');
+  await press('Close holding');
+  await press('Back');
+
+  await press('Add holding');
+  await fillFields({ Name: 'Next deposit', Value: '5,000' });
+  await press('Save');
+
+  const totals = (await readChartPoints(app)).map(({ total }) => total);
+  expect(totals).toEqual(Array(13).fill(5000_00n));
 });

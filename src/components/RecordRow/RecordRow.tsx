@@ -16,22 +16,25 @@ interface RecordRowProps {
   record: HoldingRecord;
   history: HoldingHistory;
   kind: HoldingKind;
-  /** Undefined for a closed holding, which is read-only. */
-  onEdit?: (record: HoldingRecord) => void;
+  /** The records of a closed holding are read-only. */
+  isClosed: boolean;
+  onEdit: (record: HoldingRecord) => void;
 }
 
 export const RecordRow = memo(function RecordRowView({
   record,
   history,
   kind,
+  isClosed,
   onEdit,
 }: RecordRowProps) {
-  const handlePress = onEdit && (() => onEdit(record));
+  const handlePress = isClosed ? undefined : () => onEdit(record);
   return 'value' in record ? (
     <ValuationRow
       valuation={record}
       history={history}
       kind={kind}
+      isClosed={isClosed}
       onPress={handlePress}
     />
   ) : (

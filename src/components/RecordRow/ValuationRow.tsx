@@ -13,6 +13,7 @@ interface ValuationRowProps {
   valuation: Valuation;
   history: HoldingHistory;
   kind: HoldingKind;
+  isClosed: boolean;
   onPress?: () => void;
 }
 
@@ -20,6 +21,7 @@ export function ValuationRow({
   valuation,
   history,
   kind,
+  isClosed,
   onPress,
 }: ValuationRowProps) {
   const {
@@ -35,26 +37,26 @@ export function ValuationRow({
   const plainTitle = isLoan ? 'Owed' : 'Value';
   const title =
     units && price
-      ? `${formatUnits(units)} × ${formatPrice(price)}`
+      ? `${formatUnits(units)} ×\u00A0${formatPrice(price)}`
       : plainTitle;
   const amount = formatMoney(toCents(value));
-  const detail = change === null ? 'First value' : formatSignedMoney(change);
+  const isLatest = valuation === history.valuations.at(-1);
+  const changeText =
+    change === null ? 'First value' : formatSignedMoney(change);
+  // The zero that closes a holding is no loss.
+  const isClosing = isClosed && isLatest;
+  const detail = isClosing ? 'Closed' : changeText;
   // Owing less is an improvement.
   const improvement = change && (isLoan ? -change : change);
 
   return (
     <Row
-      leading={
-        <DateTile
-          date={date}
-          isHighlighted={valuation === history.valuations.at(-1)}
-        />
-      }
+      leading={<DateTile date={date} isHighlighted={isLatest} />}
       title={title}
       subtitle={String(getYear(date))}
       amount={amount}
       detail={detail}
-      detailColor={getSignColor(improvement ?? 0)}
+      detailColor={getSignColor(isClosing ? 0 : (improvement ?? 0))}
       accessibilityLabel={[formatDate(date), title, amount, detail].join(', ')}
       onPress={onPress}
     />

@@ -5,12 +5,12 @@ import {
   type Household,
 } from '../household/household';
 import { checkAmounts } from './checkAmounts';
-import { ESTIMATED_NOTE } from './earlierHistory';
 import { findRecordedTrade } from './recordedTrade';
 import {
   calculateValueChange,
   findValuationBefore,
   getCashFlowsOn,
+  getValuationsAfter,
   sumCashFlows,
 } from './records';
 import { checkHoldingOpen, type EditResult } from './refusal';
@@ -32,7 +32,7 @@ export interface ValuationDeletionInput {
 export interface ValuationDeletionFacts {
   /** The cash flows of the same date, without the initial contribution. */
   readonly cashFlows: readonly CashFlow[];
-  /** True when those cash flows are what changed the units or the value. */
+  /** True when keeping them would turn them into gain or loss. */
   readonly suggestsDeletingCashFlows: boolean;
   readonly laterUnitsQuestion: LaterUnitsQuestion | null;
 }
@@ -44,13 +44,13 @@ export function getValuationDeletionFacts(
   const history = getHistory(household, valuation.holdingId);
   const previous = findValuationBefore(history, valuation.date);
   const cashFlows = getCashFlowsOn(history, valuation.date);
-  const isEstimated = cashFlows.some(({ note }) => note === ESTIMATED_NOTE);
+  const isCauseOfLatestValue =
+    getValuationsAfter(history, valuation.date).length === 0 &&
+    sumCashFlows(cashFlows) === calculateValueChange(history, valuation);
   return {
     cashFlows,
     suggestsDeletingCashFlows:
-      !isEstimated &&
-      (findRecordedTrade(history, valuation) !== null ||
-        sumCashFlows(cashFlows) === calculateValueChange(history, valuation)),
+      isCauseOfLatestValue || findRecordedTrade(history, valuation) !== null,
     laterUnitsQuestion: getLaterUnitsQuestion(
       history,
       valuation.date,

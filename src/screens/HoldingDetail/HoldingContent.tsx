@@ -28,7 +28,10 @@ export const HoldingContent = memo(function HoldingContentView({
   const isInvestment = figures.kind === 'investment';
 
   return (
-    <ScreenScrollView summary={<HoldingSummary figures={figures} />}>
+    // The key scrolls to the top after closing, where the result is shown.
+    <ScreenScrollView
+      key={String(archived)}
+      summary={<HoldingSummary figures={figures} />}>
       {archived ? (
         <Notice
           tone="neutral"

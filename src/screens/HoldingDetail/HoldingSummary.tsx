@@ -74,7 +74,7 @@ export function HoldingSummary({ figures }: HoldingSummaryProps) {
         {kind !== 'investment' && change && !holding.archived && (
           <TrendPill
             amount={change.amount}
-            caption={`${kind === 'loan' ? 'net worth ' : ''}since ${formatters.formatShortDate(change.previousDate)}`}
+            caption={`${kind === 'loan' && change.amount > 0n ? 'repaid ' : ''}since ${formatters.formatShortDate(change.previousDate)}`}
           />
         )}
         {isStale && latestValuation && (

@@ -63,7 +63,8 @@ export function RecentRecords({
                 record={record}
                 history={history}
                 kind={kind}
-                onEdit={holding.archived ? undefined : onEdit}
+                isClosed={holding.archived}
+                onEdit={onEdit}
               />
             ))}
         </RowGroup>

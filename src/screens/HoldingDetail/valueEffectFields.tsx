@@ -18,7 +18,7 @@ interface ValueEffectProps {
 }
 
 function describeUnchangedValue(isPaidIn: boolean): string {
-  return isPaidIn ? 'a fee' : 'a dividend or interest that was paid out';
+  return isPaidIn ? 'a fee' : 'a paid-out dividend or interest';
 }
 
 export function TradeFields({ valuation, isPaidIn }: ValueEffectProps) {

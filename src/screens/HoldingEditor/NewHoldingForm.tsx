@@ -73,12 +73,8 @@ export function NewHoldingForm({ accountId }: NewHoldingFormProps) {
       form={form}
       onSave={async values =>
         !isValueTooLarge &&
-        commitPlan(
-          (household, context) =>
-            planHoldingCreation(household, values, context),
-          {
-            message: 'Holding added',
-          },
+        commitPlan((household, context) =>
+          planHoldingCreation(household, values, context),
         )
       }
       outcome={

@@ -67,7 +67,8 @@ export function HoldingRecordsScreen({ route }: ScreenProps<'HoldingRecords'>) {
               record={item}
               history={history}
               kind={kind}
-              onEdit={holding.archived ? undefined : setEditedRecord}
+              isClosed={holding.archived}
+              onEdit={setEditedRecord}
             />
           </CardSegment>
         )}

@@ -96,3 +96,16 @@ test.each([
     reason: 'lastValuation',
   });
 });
+
+test('by default keeps a contribution that a later value includes', () => {
+  const pension = createHousehold({
+    valuations: {
+      '2026-01-15': '1000',
+      '2026-02-15': '1200',
+      '2026-03-15': '1200',
+    },
+    cashFlows: { '2026-02-15': '200.00' },
+  });
+
+  expect(getFigures(deleteValuation(pension, '2026-02-15')).gain).toBe('0.00');
+});
