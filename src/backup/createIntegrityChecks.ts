@@ -40,7 +40,6 @@ export function createIntegrityChecks(): IntegrityChecks {
   const accountById = new Map<string, Account>();
   const holdingById = new Map<string, Holding>();
   const valuationKeys = new Set<string>();
-  const initialContributionKeys = new Set<string>();
 
   return {
     people(person) {
@@ -66,20 +65,17 @@ export function createIntegrityChecks(): IntegrityChecks {
     },
 
     valuations({ id, holdingId, date, units, price }) {
-      const { mode } = getReferencedRow(holdingById, holdingId);
+      getReferencedRow(holdingById, holdingId);
       addUniqueKey(valuationKeys, `${holdingId} ${date}`);
       assertRule(
-        units === null ? price === null : price !== null && mode === 'units',
+        (units === null) === (price === null),
         id,
-        'units and price are set together, and only in units mode',
+        'units and price are set together',
       );
     },
 
-    cashFlows({ holdingId, isInitialContribution }) {
+    cashFlows({ holdingId }) {
       getReferencedRow(holdingById, holdingId);
-      if (isInitialContribution) {
-        addUniqueKey(initialContributionKeys, holdingId);
-      }
     },
 
     views({ id, personIds, accountIds, targetAmount, targetDate }) {

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
+import { generateSample } from '../../dev/samples/generateSample';
 import { BackupFileError } from '../../src/backup/BackupFileError';
 import { parseBackupContent } from '../../src/backup/parseBackupContent';
 import { TABLE_NAMES } from '../../src/domain/household/household';
+import { TODAY } from '../support/factories';
 import { createPlaintextDocument } from './backupFixtures';
 
 function parseEditedDocument(edit) {
@@ -77,6 +79,19 @@ test.each([
     failure: 'invalidRow',
   });
 });
+
+test.each(['typical', 'irregular', 'extreme'])(
+  'accepts every row of the %s sample',
+  async name => {
+    const tables = generateSample(name, TODAY);
+
+    const content = await parseEditedDocument(document =>
+      Object.assign(document, tables),
+    );
+
+    expect(content.tables).toEqual(tables);
+  },
+);
 
 test('accepts a valuation dated in the future', async () => {
   const { tables } = await parseWithFirstRow('valuations', {

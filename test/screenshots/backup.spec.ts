@@ -72,12 +72,14 @@ test('backup failures', async ({ preview, capture }) => {
   await preview.getText('Backup is off').waitFor();
   await capture('revoked');
   await preview.restart();
+  await preview.getControl('Open Backup').waitFor();
   await capture('dashboard-revoked');
 });
 
 test('the reminder', async ({ preview, capture }) => {
   await preview.open({ sample: 'typical' });
   await preview.setToday('2027-01-20');
+  await preview.getControl('Set up backup').waitFor();
   await capture('dashboard-reminder');
 });
 

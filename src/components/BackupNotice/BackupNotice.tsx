@@ -62,7 +62,7 @@ export function BackupNotice() {
     <Notice
       icon="cloud-arrow-up"
       title="This phone has no backup yet"
-      message="If you lose it, your history goes with it."
+      message="Your accounts and their history would be lost with it."
       actions={
         <NoticeActions
           label="Set up backup"

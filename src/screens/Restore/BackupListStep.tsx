@@ -34,6 +34,7 @@ export function BackupListStep({
   if (backups.length === 0) {
     return (
       <StepPage
+        isCentered
         footer={<Button label="Restore from a file" onPress={onSelectFile} />}>
         <StatusMessage
           icon="google-drive"

@@ -31,6 +31,7 @@ export function FailureStep({ failure, onRetry, onBack }: FailureStepProps) {
   useAnnouncement(text.title);
   return (
     <StepPage
+      isCentered
       footer={
         canRetry ? (
           <Button label="Try again" onPress={onRetry} />

@@ -8,7 +8,7 @@ export function ProgressStep({ task }: { task: RestoreTask }) {
   const { title, fraction, isCancellable } = task;
   useAnnouncement(title);
   return (
-    <StepPage canGoBack={isCancellable}>
+    <StepPage isCentered canGoBack={isCancellable}>
       <StatusMessage
         icon="clock-rotate-left"
         tone="positive"

@@ -27,7 +27,7 @@ export function SourceStep({
         icon="clock-rotate-left"
         tone="positive"
         title="Where is your backup?"
-        message="You will see what it holds before anything on this phone changes."
+        message="You will see what it holds before you restore it."
       />
       <RowGroup>
         <Row

@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 import { SPACING } from '../../styles/tokens';
 
 export const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
   headings: {
     flexDirection: 'row',
     justifyContent: 'flex-end',

@@ -22,6 +22,10 @@ const slice = createSlice({
   reducers: {
     backupProgressed: (state, action: PayloadAction<number>) => {
       state.progress = action.payload;
+      // Progress shows that the phone is online and has its key.
+      if (action.payload > 0) {
+        state.failure = null;
+      }
     },
     backupEnded: (state, action: PayloadAction<BackupFailure | null>) => {
       state.progress = null;
