@@ -9,7 +9,8 @@ import { FirstRunScreen } from '../screens/FirstRun/FirstRunScreen';
 import { PrivacyScreen } from '../screens/Privacy/PrivacyScreen';
 import { SettingsScreen } from '../screens/Settings/SettingsScreen';
 import { OpenFailureScreen } from '../screens/StorageFailure/OpenFailureScreen';
-import { selectLoadStatus, selectSettings } from '../store/selectors';
+import { selectIsDatabaseUnreadable } from '../store/backup/backupSelectors';
+import { selectSettings } from '../store/selectors';
 import type { RootState } from '../store/types';
 import { useTheme } from '../styles/useTheme';
 import { backupScreens, restoreScreen } from './screens/backupScreens';
@@ -21,8 +22,7 @@ import { householdScreens } from './screens/householdScreens';
 import { Stack } from './Stack';
 
 function selectEntryRoute(state: RootState) {
-  const loadStatus = selectLoadStatus(state);
-  if (loadStatus === 'unreadable' || loadStatus === 'newerSchema') {
+  if (selectIsDatabaseUnreadable(state)) {
     return 'OpenFailure';
   }
   return selectSettings(state).startedAt === null ? 'FirstRun' : 'Dashboard';

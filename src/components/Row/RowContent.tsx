@@ -5,6 +5,8 @@ import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
 import { useStyles } from './styles';
 
+const LONG_TITLE_LENGTH = 28;
+
 export interface RowContentProps {
   title: string;
   titleColor?: ThemeColor;
@@ -48,7 +50,11 @@ export function RowContent({
       )}
       {leading}
       <View style={styles.body}>
-        <View style={styles.titles}>
+        <View
+          style={[
+            styles.titles,
+            title.length > LONG_TITLE_LENGTH && styles.longTitles,
+          ]}>
           <AppText variant="row" color={titleColor}>
             {title}
           </AppText>

@@ -23,6 +23,7 @@ export const useStyles = createStylesHook(({ colors, cardShadow }) => ({
     rowGap: 2,
   },
   titles: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
+  longTitles: { flexBasis: 148 },
   figures: {
     marginLeft: 'auto',
     flexShrink: 1,

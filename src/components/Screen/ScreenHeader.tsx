@@ -48,7 +48,7 @@ export function ScreenHeader({
         align="center"
         numberOfLines={2}
         maxFontSizeMultiplier={1.4}
-        style={styles.fill}>
+        style={styles.headerTitle}>
         {title}
       </AppText>
       <View style={styles.headerSlot}>{action}</View>

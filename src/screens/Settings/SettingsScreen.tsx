@@ -10,6 +10,7 @@ import { ScreenScrollView } from '../../components/Screen/ScreenScrollView';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectBackupIssue } from '../../store/backup/backupSelectors';
 import { updatePreferences } from '../../store/preferences/preferenceThunks';
 import { selectPreferences, selectSettings } from '../../store/selectors';
 import { APPEARANCE_LABELS, AppearanceSheet } from './AppearanceSheet';
@@ -32,7 +33,17 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const { appearance, areAmountsHidden } = useAppSelector(selectPreferences);
   const [sheetName, setSheetName] = useState<keyof typeof SHEETS | null>(null);
   const OpenSheet = sheetName && SHEETS[sheetName];
-  const lastBackupText = lastBackupAt ? formatTimestamp(lastBackupAt) : 'On';
+  const hasBackupIssue = useAppSelector(selectBackupIssue) !== null;
+
+  function describeBackupState(): string {
+    if (!backupEnabled) {
+      return 'Off';
+    }
+    if (hasBackupIssue) {
+      return 'Not sent';
+    }
+    return lastBackupAt ? formatTimestamp(lastBackupAt) : 'On';
+  }
 
   return (
     <Screen
@@ -76,8 +87,8 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           <Row
             icon="cloud-arrow-up"
             title="Backup"
-            subtitle="Moving to a new phone needs a backup"
-            value={backupEnabled ? lastBackupText : 'Off'}
+            subtitle="Needed to move phones"
+            value={describeBackupState()}
             hasChevron
             onPress={() => navigation.navigate('Backup')}
           />
