@@ -4,7 +4,10 @@ import { openDatabaseAsync } from 'expo-sqlite';
 import { createDatabaseDirectory } from '../../src/platform/createDatabaseDirectory';
 import { CachesDirectoryPath as directoryPath, mkdir } from './nodeFileSystem';
 
-jest.mock('@dr.pogodin/react-native-fs', () => require('./nodeFileSystem'));
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('./nodeFileSystem').fileSystemModule,
+);
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
 
 const databases = createDatabaseDirectory(directoryPath);

@@ -7,7 +7,10 @@ import Share from 'react-native-share';
 import { createFileExchange } from '../../src/platform/createFileExchange';
 import { CachesDirectoryPath, readFile } from './nodeFileSystem';
 
-jest.mock('@dr.pogodin/react-native-fs', () => require('./nodeFileSystem'));
+jest.mock(
+  '@dr.pogodin/react-native-fs',
+  () => require('./nodeFileSystem').fileSystemModule,
+);
 jest.mock('@react-native-documents/picker', () => ({
   pick: jest.fn(),
   errorCodes: { OPERATION_CANCELED: 'OPERATION_CANCELED' },

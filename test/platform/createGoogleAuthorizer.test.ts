@@ -3,8 +3,9 @@ import { createGoogleAuthorizer } from '../../src/platform/createGoogleAuthorize
 import { yieldToEventLoop } from '../../src/services/yieldToEventLoop';
 import { GoogleSignin } from './googleSignInMock';
 
-jest.mock('@react-native-google-signin/google-signin', () =>
-  require('./googleSignInMock'),
+jest.mock(
+  '@react-native-google-signin/google-signin',
+  () => require('./googleSignInMock').googleSignInModule,
 );
 
 const CLIENT_ID = 'test.apps.googleusercontent.com';

@@ -6,8 +6,9 @@ jest.mock('@dr.pogodin/react-native-fs', () => ({}));
 jest.mock('@react-native-async-storage/async-storage', () => ({}));
 jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@react-native-documents/picker', () => ({}));
-jest.mock('@react-native-google-signin/google-signin', () =>
-  require('./googleSignInMock'),
+jest.mock(
+  '@react-native-google-signin/google-signin',
+  () => require('./googleSignInMock').googleSignInModule,
 );
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-biometrics', () => ({}));

@@ -9,4 +9,7 @@ export const GoogleSignin = {
   signOut: jest.fn(),
 };
 
-export const isErrorWithCode = error => 'code' in error;
+export const googleSignInModule = {
+  GoogleSignin,
+  isErrorWithCode: error => 'code' in error,
+};
