@@ -55,6 +55,20 @@ test('the pager does not loop', async ({ preview, page }) => {
   await expectSettledPage(page, 'Car');
 });
 
+test('a drag past half the page turns it, even when it ends at rest', async ({
+  page,
+}) => {
+  const finger = await holdFinger(page.getByLabel(/^Total value/).first(), 0.9);
+  for (const fraction of [0.8, 0.5, 0.1, 0.1]) {
+    await finger.moveTo(fraction);
+    await page.waitForTimeout(100);
+  }
+
+  await finger.release();
+
+  await expectSettledPage(page, 'Car');
+});
+
 test('a swipe that starts on the chart turns the page', async ({
   preview,
   page,

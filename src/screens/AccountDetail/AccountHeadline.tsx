@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { TintedSummary } from '../../components/TintedHeader/TintedSummary';
 import { TotalAmount } from '../../components/TotalAmount/TotalAmount';
@@ -14,6 +15,7 @@ import {
   selectAnnualRate,
   selectSummary,
 } from '../../store/figures/figureSelectors';
+import { SPACING } from '../../styles/tokens';
 
 interface AccountHeadlineProps {
   account: Account;
@@ -45,7 +47,7 @@ export function AccountHeadline({ account, scope }: AccountHeadlineProps) {
         )}
       </UpdateValuesRow>
       {rate !== null && (
-        <AppText color="headerTextSecondary">
+        <AppText color="headerTextSecondary" style={styles.rate}>
           {'Yearly return '}
           <AppText variant="bodyStrong">
             {formatSignedPercent(toPercent(rate))}
@@ -55,3 +57,5 @@ export function AccountHeadline({ account, scope }: AccountHeadlineProps) {
     </TintedSummary>
   );
 }
+
+const styles = StyleSheet.create({ rate: { marginTop: SPACING.xs } });

@@ -35,6 +35,7 @@ export function HoldingList({
   return (
     <FlatList
       data={rows}
+      windowSize={5}
       keyExtractor={({ holding }) => holding.id}
       contentContainerStyle={{ paddingBottom }}
       ListHeaderComponent={

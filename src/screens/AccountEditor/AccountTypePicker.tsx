@@ -65,7 +65,7 @@ export function AccountTypePicker({
               onPress={() => onChange(type)}
               style={[styles.option, type === value && selectedStyle]}>
               <AccountTypeTile type={type} />
-              <AppText variant="label">
+              <AppText variant="captionStrong">
                 {ACCOUNT_TYPE_LABELS[type].singular}
               </AppText>
             </Touchable>
