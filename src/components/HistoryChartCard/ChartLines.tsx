@@ -4,7 +4,7 @@ import { Circle } from 'react-native-svg';
 import { useTheme } from '../../styles/useTheme';
 import { PLOT_HEIGHT, PLOT_INSETS, useStyles } from './styles';
 
-export type PlotRow = { day: number; total: number; baseline: number };
+type PlotRow = { day: number; total: number; baseline: number };
 
 interface ChartLinesProps {
   rows: PlotRow[];
