@@ -4,7 +4,8 @@ import {
   type HoldingKind,
 } from '../domain/figures/holdingKind';
 import type { SchemaContext } from '../domain/forms/holdingSchemas';
-import { requireChangeSet, type HoldingPlan } from '../domain/holdings/refusal';
+import { describeRefusal } from '../domain/holdings/describeRefusal';
+import { isRefusal, type HoldingPlan } from '../domain/holdings/refusal';
 import type { Holding } from '../domain/household/entities';
 import {
   getById,
@@ -14,6 +15,8 @@ import {
 } from '../domain/household/household';
 import { commitEdit, type CommitOptions } from '../store/household/commitEdit';
 import { selectHousehold, selectToday } from '../store/selectors';
+import { toastShown } from '../store/toast/toastSlice';
+import { useFormatters } from './useFormatters';
 import { useServices } from './useServices';
 import { useAppDispatch, useAppSelector } from './useStore';
 
@@ -47,14 +50,28 @@ export function useSchemaContext(): SchemaContext {
   };
 }
 
-/** Returns a function that saves a plan that is known not to refuse. */
+/**
+ * Returns a function that saves a plan and resolves to whether it did. Forms
+ * show their own refusals. The toast covers one that arose since the form
+ * opened, such as after Undo of a reopening.
+ */
 export function useCommitPlan() {
   const dispatch = useAppDispatch();
-  return (plan: HoldingPlan, options?: CommitOptions) =>
-    dispatch(
-      commitEdit(
-        (household, context) => requireChangeSet(plan(household, context)),
-        options,
-      ),
+  const { formatDate } = useFormatters();
+
+  return async (plan: HoldingPlan, options?: CommitOptions) => {
+    let isRefused = false;
+    const isWritten = await dispatch(
+      commitEdit((household, context) => {
+        const result = plan(household, context);
+        if (!isRefusal(result)) {
+          return result;
+        }
+        isRefused = true;
+        dispatch(toastShown({ message: describeRefusal(result, formatDate) }));
+        return {};
+      }, options),
     );
+    return isWritten && !isRefused;
+  };
 }

@@ -28,7 +28,7 @@ export function EarlierHistoryFields({
           name="totalPaidIn"
           kind="money"
           label={`Total paid in by ${formatDate(endDate)}`}
-          hint="This becomes the first value. Anything paid in beyond it is listed as estimated contributions. Leave the total as it is to keep today’s gain."
+          hint="Keep this total and today’s gain stays the same. The part above the earlier value is recorded as estimated contributions."
           suggestion={fromCents(totalPaidIn)}
         />
       )}

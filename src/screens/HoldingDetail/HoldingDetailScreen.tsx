@@ -1,12 +1,11 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useState, type ComponentType } from 'react';
 import { IconButton } from '../../components/IconButton/IconButton';
 import type { HoldingRecord } from '../../components/RecordRow/RecordRow';
 import { RecordSheet } from '../../components/RecordSheet/RecordSheet';
 import { Screen } from '../../components/Screen/Screen';
 import { TintedHeader } from '../../components/TintedHeader/TintedHeader';
-import { useAppSelector } from '../../hooks/useStore';
+import { useRouteHolding } from '../../hooks/useRouteHolding';
 import type { ScreenProps } from '../../navigation/routes';
-import { selectHoldingFigures } from '../../store/figures/figureSelectors';
 import { AddCashFlowSheet } from './AddCashFlowSheet';
 import { CloseHoldingSheet } from './CloseHoldingSheet';
 import { DeleteHoldingSheet } from './DeleteHoldingSheet';
@@ -28,20 +27,11 @@ export function HoldingDetailScreen({
   route,
 }: ScreenProps<'HoldingDetail'>) {
   const { holdingId } = route.params;
-  const figures = useAppSelector(state =>
-    selectHoldingFigures(state, holdingId),
-  );
+  const figures = useRouteHolding(holdingId);
   const [sheetName, setSheetName] = useState<HoldingSheetName | null>(null);
   const [editedRecord, setEditedRecord] = useState<HoldingRecord | null>(null);
-  const isDeleted = figures === undefined;
 
-  useEffect(() => {
-    if (isDeleted) {
-      navigation.goBack();
-    }
-  }, [isDeleted, navigation]);
-
-  if (isDeleted) {
+  if (!figures) {
     return null;
   }
   const { holding, account } = figures;

@@ -14,7 +14,7 @@ import { ScreenHeader } from '../../components/Screen/ScreenHeader';
 import { useScreenContentStyle } from '../../components/Screen/ScreenScrollView';
 import { formatCount } from '../../domain/formatting/textFormatters';
 import { getHistory } from '../../domain/household/household';
-import { useHoldingSnapshot } from '../../hooks/useHoldingEdit';
+import { useRouteHolding } from '../../hooks/useRouteHolding';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors';
@@ -25,7 +25,7 @@ const RECORD_NAMES = { valuations: 'value', cashFlows: 'payment' };
 export function HoldingRecordsScreen({ route }: ScreenProps<'HoldingRecords'>) {
   const { holdingId, recordType } = route.params;
   const contentStyle = useScreenContentStyle();
-  const { holding, kind } = useHoldingSnapshot(holdingId);
+  const figures = useRouteHolding(holdingId);
   const history = useAppSelector(state =>
     getHistory(selectHousehold(state), holdingId),
   );
@@ -34,6 +34,11 @@ export function HoldingRecordsScreen({ route }: ScreenProps<'HoldingRecords'>) {
     [history, recordType],
   );
   const [editedRecord, setEditedRecord] = useState<HoldingRecord | null>(null);
+
+  if (!figures) {
+    return null;
+  }
+  const { holding, kind } = figures;
 
   return (
     <Screen
