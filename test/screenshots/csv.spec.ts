@@ -83,8 +83,11 @@ test('into a household', async ({ preview, capture }) => {
   await previewFile(preview, exported);
   await capture('preview-nothing-new');
 
-  await previewFile(preview, createFile('Date,House', '2010-12-31,200000'));
-  await preview.press(/^House/);
+  await previewFile(
+    preview,
+    createFile('Date,World equity fund', '2010-12-31,100'),
+  );
+  await preview.press(/^World equity fund/);
   await capture('holding-earlier-history');
   await preview.press(/^Add to, /);
   await capture('holding-list');

@@ -67,6 +67,16 @@ function resolveDuplicateDates(holding: ParsedHolding): ParsedHolding {
   return { ...holding, valuations };
 }
 
+function compareByPosition(
+  { source: first }: ParsedHolding,
+  { source: second }: ParsedHolding,
+): number {
+  return (
+    first.line - second.line ||
+    (first.columnIndex ?? 0) - (second.columnIndex ?? 0)
+  );
+}
+
 /** Converts the file's text to dates and amounts, grouped by holding. */
 export async function parseImportFile(
   context: ParseContext,
@@ -98,16 +108,19 @@ export async function parseImportFile(
 
   const holdings: ParsedHolding[] = [];
   const problemLists = [source.problems];
-  await forEachInSlices([...holdingsBySource.values()], unresolved => {
-    const holding = resolveDuplicateDates(unresolved);
-    const { line, name } = holding.source;
-    const code = findTextProblem(holding.source);
-    if (code) {
-      problemLists.push([{ line, code, holdingName: name }]);
-    } else {
-      holdings.push(holding);
-    }
-  });
+  await forEachInSlices(
+    [...holdingsBySource.values()].sort(compareByPosition),
+    unresolved => {
+      const holding = resolveDuplicateDates(unresolved);
+      const { line, name } = holding.source;
+      const code = findTextProblem(holding.source);
+      if (code) {
+        problemLists.push([{ line, code, holdingName: name }]);
+      } else {
+        holdings.push(holding);
+      }
+    },
+  );
   return {
     holdings,
     people: source.people.filter(

@@ -34,7 +34,7 @@ interface ChunkRow {
 }
 
 /**
- * Chooses the delimiter that isolates the most dates, then the most numbers.
+ * Chooses the delimiter that isolates the most dates, then numbers, then cells.
  * Papa Parse's guess compares cell counts, which decimal commas and titles skew.
  */
 function detectDialect(text: string): Dialect {
@@ -48,12 +48,14 @@ function detectDialect(text: string): Dialect {
     return {
       delimiter,
       dateCount: cells.filter(isDateLike).length,
+      cellCount: cells.length,
       numberCount: cells.filter(isNumberCell).length,
     };
   }).sort(
     (first, second) =>
       second.dateCount - first.dateCount ||
-      second.numberCount - first.numberCount,
+      second.numberCount - first.numberCount ||
+      second.cellCount - first.cellCount,
   );
   return { delimiter: best?.delimiter ?? ',', newline };
 }

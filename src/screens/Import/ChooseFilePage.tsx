@@ -50,7 +50,7 @@ export function ChooseFilePage({ error, onChooseFile }: ChooseFilePageProps) {
             icon="file-circle-exclamation"
             tone="negative"
             title={problem.title}
-            message={`${problem.message} Nothing was imported.`}
+            message={problem.message}
           />
         ) : (
           <StatusMessage

@@ -19,8 +19,10 @@ export function FileSummary({ fileName, summary }: FileSummaryProps) {
   const counts = [
     { label: 'Holdings', count: summary.holdingCount },
     { label: 'Values', count: summary.valuationCount },
-    { label: 'Contributions', count: summary.cashFlowCount },
   ];
+  if (summary.cashFlowCount > 0) {
+    counts.push({ label: 'Contributions', count: summary.cashFlowCount });
+  }
   return (
     <Card>
       <View style={styles.fileRow}>

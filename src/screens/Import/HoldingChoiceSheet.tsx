@@ -13,6 +13,8 @@ import type { HoldingChoice } from '../../csv/import/plan/importMapping';
 import { calculateSummary } from '../../domain/figures/summary';
 import type { Person } from '../../domain/household/entities';
 import { useFormatters } from '../../hooks/useFormatters';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectHoldings } from '../../store/selectors';
 import { getSignColor } from '../../styles/theme';
 import { NewHoldingFields } from './NewHoldingFields';
 import { PaidInField } from './PaidInField';
@@ -40,6 +42,7 @@ export function HoldingChoiceSheet({
   const { draft, plan, isDirty, paidIn, updateChoice, setAccountType } =
     useHoldingDraft(preview, parsed, initialChoice);
   const [openList, setOpenList] = useState<'holdings' | 'accounts'>();
+  const hasStoredHoldings = useAppSelector(selectHoldings).length > 0;
   const { choice } = draft;
   const { holding, account, isNew } = plan.target;
   const { total, gain, hasInvestments } = calculateSummary([plan.figures]);
@@ -54,10 +57,10 @@ export function HoldingChoiceSheet({
     const List = openList === 'holdings' ? StoredHoldingList : AccountList;
     return (
       <Sheet
+        key={openList}
         title={openList === 'holdings' ? 'Add to' : 'Account'}
         hasOwnList
-        isDirty={isDirty}
-        onClose={onClose}>
+        onClose={() => setOpenList(undefined)}>
         <List
           mapping={preview.mapping}
           choice={choice}
@@ -96,7 +99,7 @@ export function HoldingChoiceSheet({
         onChange={isIncluded => updateChoice({ isIncluded })}
       />
       {question && <PaidInField question={question} {...paidIn} />}
-      {choice.isIncluded && (
+      {choice.isIncluded && hasStoredHoldings && (
         <PickerField
           label="Add to"
           text={isNew ? NEW_HOLDING : `${holding.name} in ${account.name}`}

@@ -26,20 +26,24 @@ function describeTarget(
 ): string {
   const { holding, account, isNew } = target;
   const owner = findById(people, holding.ownerPersonId) ?? JOINT_OWNER;
+  const typeLabel = ACCOUNT_TYPE_LABELS[account.type].singular;
+  const isNameRedundant = [parsed.source.name, typeLabel].includes(
+    account.name,
+  );
   const accountParts = [
-    account.name !== parsed.source.name && account.name,
-    ACCOUNT_TYPE_LABELS[account.type].singular,
+    isNameRedundant ? `${typeLabel} account` : account.name,
+    isNew && !isNameRedundant && typeLabel,
     hasMultiplePeople(people) && owner.name,
   ];
-  const storedName =
-    holding.name === parsed.source.name ? 'your holding' : holding.name;
+  const matchText =
+    holding.name === parsed.source.name ? 'Matched' : `Adds to ${holding.name}`;
   const statusParts = [
-    isNew ? 'New' : `Adds to ${storedName}`,
+    isNew ? 'New' : matchText,
     holding.archived && 'Closed',
     formatCount(valuationCount, 'value'),
   ];
   return [accountParts, statusParts]
-    .map(parts => [...new Set(parts)].filter(Boolean).join(' · '))
+    .map(parts => parts.filter(Boolean).join(' · '))
     .join('\n');
 }
 

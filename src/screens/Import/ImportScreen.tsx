@@ -1,3 +1,4 @@
+import { Card } from '../../components/Card/Card';
 import { ProgressBar } from '../../components/ProgressBar/ProgressBar';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/Screen/ScreenHeader';
@@ -40,9 +41,18 @@ export function ImportScreen({ navigation }: ScreenProps<'Import'>) {
   return (
     <Screen header={<ScreenHeader title="Import from CSV" />}>
       <ScreenScrollView>
-        <StatusMessage icon="file-csv" title={title} message={step.fileName}>
-          <ProgressBar label={title} fraction={step.progress} />
-        </StatusMessage>
+        <Card>
+          <StatusMessage
+            icon="file-csv"
+            tone="positive"
+            title={title}
+            message={step.fileName}>
+            <ProgressBar
+              label={title}
+              fraction={step.progress > 0 ? step.progress : undefined}
+            />
+          </StatusMessage>
+        </Card>
       </ScreenScrollView>
     </Screen>
   );

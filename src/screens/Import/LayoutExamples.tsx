@@ -35,8 +35,8 @@ const EXAMPLES = {
 };
 
 const OPTIONS = [
-  { value: 'down', label: 'Down' },
-  { value: 'across', label: 'Across' },
+  { value: 'down', label: 'Down', accessibilityLabel: 'Dates down' },
+  { value: 'across', label: 'Across', accessibilityLabel: 'Dates across' },
   { value: 'list', label: 'List' },
 ] as const;
 

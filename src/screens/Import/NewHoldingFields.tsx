@@ -33,6 +33,11 @@ export function NewHoldingFields({
 }: NewHoldingFieldsProps) {
   return (
     <>
+      <OwnerPicker
+        people={people}
+        value={holding.ownerPersonId}
+        onChange={ownerPersonId => onChange({ ownerPersonId })}
+      />
       <PickerField
         label="Account"
         text={isAccountNew ? `${account.name} (new)` : account.name}
@@ -53,11 +58,6 @@ export function NewHoldingFields({
           </ChipGroup>
         </Field>
       )}
-      <OwnerPicker
-        people={people}
-        value={holding.ownerPersonId}
-        onChange={ownerPersonId => onChange({ ownerPersonId })}
-      />
       {canBeCashBalance(account, holding.mode) && (
         <SwitchRow
           title="Everyday cash: changes are money in or out, not gain"

@@ -120,11 +120,11 @@ export function PreviewPage({
               answers={answers}
               onChange={next => onRevise({ answers: next, mapping })}
             />
-            <PreviewNotices preview={preview} />
             <ProblemsCard
               problems={plan.problems}
               onShowAll={() => setOpenSheet('problems')}
             />
+            <PreviewNotices preview={preview} />
             {plan.holdings.length > 0 && (
               <GroupLabel label="Holdings" value="Tap one to change it" />
             )}

@@ -230,3 +230,23 @@ test('derives the price from units and value', async () => {
     { units: '8', price: '12.5', value: '100.00' },
   ]);
 });
+
+test('finds a sum after a holding that starts later', async () => {
+  const { values } = await importCsv(
+    'Date,A,B,Assets\n2026-01-31,1,,1\n2026-02-28,2,5,7',
+  );
+
+  expect(Object.keys(values)).toEqual(['A', 'B']);
+});
+
+test('finds the delimiter in a very long header', async () => {
+  const names = Array.from({ length: 200 }, (_, index) =>
+    `Fund ${index}`.padEnd(60, 'x'),
+  );
+
+  const { plan } = await importCsv(
+    `Date;${names.join(';')}\n2026-01-31${';1'.repeat(200)}`,
+  );
+
+  expect(plan.summary.holdingCount).toBe(200);
+});

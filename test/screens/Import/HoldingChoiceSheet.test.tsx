@@ -110,7 +110,7 @@ test('earlier history can be declared all growth', async () => {
     content: GOLD.replace('Gold', 'Fund'),
     tables: STORED_FUND,
   });
-  await press(/^Fund, .*Adds to your holding/s);
+  await press(/^Fund, .*Matched/s);
 
   await press('The rise was all growth');
 

@@ -107,7 +107,7 @@ function tokenizeDate(cell: string): Token[] {
     .replace(ORDINAL_SUFFIX, '$1')
     .replace(PREPOSITION, '')
     .match(TOKEN);
-  return (tokens ?? []).map(classifyToken);
+  return tokens && tokens.length <= 3 ? tokens.map(classifyToken) : [];
 }
 
 function findPatterns(tokens: readonly Token[]) {

@@ -51,7 +51,13 @@ export function createDatesDownLayout(table: DatesDownTable): Layout {
       const column = columnsByKey.get(key) ?? {
         name,
         isMoney: true,
-        holding: { key, line: headerRow.line, name, account },
+        holding: {
+          key,
+          line: headerRow.line,
+          columnIndex: index,
+          name,
+          account,
+        },
       };
       columnsByKey.set(key, column);
       return column;

@@ -26,6 +26,8 @@ export interface SourceHolding {
   /** Unique within the file. */
   readonly key: string;
   readonly line: number;
+  /** Set when the holding is a column. */
+  readonly columnIndex?: number;
   readonly name: string;
   readonly account: SourceAccount;
   /** Null means joint. */
