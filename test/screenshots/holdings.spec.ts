@@ -116,6 +116,7 @@ test('units', async ({ preview, capture }) => {
   await preview.fill('Units', '650');
   await capture('update-purchase');
   await preview.pickDate('Date', '2026-10-15');
+  await preview.press('Save');
   await capture('update-back-dated');
   await preview.press('Close');
   await preview.press('Discard');
@@ -175,6 +176,7 @@ test('closing', async ({ preview, capture }) => {
   await preview.press('Close instead');
   await capture('close');
   await preview.press('Close holding');
+  await preview.getText('This holding is closed').waitFor();
   await capture('detail-closed', { isFullLength: true });
   await preview.press('Reopen holding');
   await capture('reopen');

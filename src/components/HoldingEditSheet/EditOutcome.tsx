@@ -40,7 +40,7 @@ export function EditOutcome({
   const gain = preview?.gain ?? null;
   const gainText = `Gain ${gain === null ? '—' : formatSignedMoney(gain)}`;
   const caption = hasUnansweredQuestion
-    ? 'Answer the question above'
+    ? 'Answer the question first'
     : gainText;
   const hasCaption = kind === 'investment';
 

@@ -4,7 +4,7 @@ import {
   type FieldValues,
   type UseFormReturn,
 } from 'react-hook-form';
-import { Keyboard } from 'react-native';
+import { Keyboard, useWindowDimensions } from 'react-native';
 import { isRefusal, type HoldingPlan } from '../../domain/holdings/refusal';
 import {
   useCommitPlan,
@@ -15,6 +15,9 @@ import { createEditContext } from '../../store/createEditContext';
 import { Button } from '../Button/Button';
 import { Sheet } from '../Sheet/Sheet';
 import { EditOutcome } from './EditOutcome';
+
+/** Below this, a fixed outcome and the keyboard leave no room for a field. */
+const MIN_HEIGHT_FOR_FIXED_OUTCOME = 600;
 
 interface HoldingEditSheetProps<Input extends FieldValues, Output> {
   title: string;
@@ -46,14 +49,25 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
 }: HoldingEditSheetProps<Input, Output>) {
   const services = useServices();
   const commitPlan = useCommitPlan();
+  const { height, fontScale } = useWindowDimensions();
   const { isDirty, isSubmitting } = form.formState;
   const result = hasUnansweredQuestion
     ? undefined
     : plan?.(snapshot.household, createEditContext(services));
+  const isRefused = result !== undefined && isRefusal(result);
+  const isOutcomeFixed =
+    isRefused || height / fontScale >= MIN_HEIGHT_FOR_FIXED_OUTCOME;
+  const outcome = (
+    <EditOutcome
+      snapshot={snapshot}
+      result={result}
+      hasUnansweredQuestion={hasUnansweredQuestion}
+    />
+  );
 
   const handleSave = form.handleSubmit(async () => {
     Keyboard.dismiss();
-    if (!plan || !result || isRefusal(result)) {
+    if (!plan || !result || isRefused) {
       return;
     }
     if (await commitPlan(plan, { message: savedMessage, canUndo: true })) {
@@ -69,11 +83,7 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
       onClose={onClose}
       footer={
         <>
-          <EditOutcome
-            snapshot={snapshot}
-            result={result}
-            hasUnansweredQuestion={hasUnansweredQuestion}
-          />
+          {isOutcomeFixed && outcome}
           <Button
             label={saveLabel}
             variant={isDestructive ? 'destructive' : 'primary'}
@@ -82,6 +92,7 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
         </>
       }>
       <FormProvider {...form}>{children}</FormProvider>
+      {!isOutcomeFixed && outcome}
     </Sheet>
   );
 }

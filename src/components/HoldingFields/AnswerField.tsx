@@ -1,5 +1,8 @@
+import { useContext, useEffect, useRef } from 'react';
+import type { View } from 'react-native';
 import { RowGroup } from '../Card/RowGroup';
 import { Field } from '../Field/Field';
+import { FocusedFieldContext } from '../KeyboardAwareScrollView/KeyboardAwareScrollView';
 import { OptionRow } from '../Row/OptionRow';
 
 export interface QuestionTexts {
@@ -23,8 +26,19 @@ export function AnswerField({
   onChange,
   error,
 }: AnswerFieldProps) {
+  const setFocusedField = useContext(FocusedFieldContext);
+  const fieldRef = useRef<View>(null);
+
+  // Scrolls a question that blocks saving into view.
+  useEffect(() => {
+    if (error !== undefined) {
+      setFocusedField(fieldRef.current);
+      return () => setFocusedField(null);
+    }
+  }, [error, setFocusedField]);
+
   return (
-    <Field label={question} error={error}>
+    <Field ref={fieldRef} label={question} error={error}>
       <RowGroup variant="plain">
         <OptionRow
           title={yesLabel}

@@ -25,6 +25,7 @@ export function ValuationRow({
   onPress,
 }: ValuationRowProps) {
   const {
+    areAmountsHidden,
     formatDate,
     formatMoney,
     formatPrice,
@@ -56,7 +57,9 @@ export function ValuationRow({
       subtitle={String(getYear(date))}
       amount={amount}
       detail={detail}
-      detailColor={getSignColor(isClosing ? 0 : (improvement ?? 0))}
+      detailColor={getSignColor(
+        isClosing || areAmountsHidden ? 0 : (improvement ?? 0),
+      )}
       accessibilityLabel={[formatDate(date), title, amount, detail].join(', ')}
       onPress={onPress}
     />
