@@ -1,6 +1,14 @@
 import type { DatabaseDirectory, SqlDatabase } from '../services/SqlDatabase';
 import { migrateDatabase } from './migrations/migrateDatabase';
 
+// The default 2 MB page cache spills the id indexes to the file throughout a
+// large restore or import. 64 MB is a ceiling, allocated only as needed.
+const CONNECTION_PRAGMAS = `
+  PRAGMA foreign_keys = ON;
+  PRAGMA secure_delete = ON;
+  PRAGMA cache_size = -65536;
+`;
+
 /** Opens a database at the current schema version, or rejects and closes it. */
 export async function openDatabase(
   directory: DatabaseDirectory,
@@ -8,9 +16,7 @@ export async function openDatabase(
 ): Promise<SqlDatabase> {
   const database = await directory.open(fileName);
   try {
-    await database.execAsync(
-      'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
-    );
+    await database.execAsync(CONNECTION_PRAGMAS);
     await migrateDatabase(database);
     return database;
   } catch (error) {
