@@ -2,6 +2,7 @@ import 'expo';
 import { createRoot } from 'react-dom/client';
 import { App } from '../src/App';
 import { acquireTabLock } from './preview/acquireTabLock';
+import { ignoreClicksAfterDrags } from './preview/ignoreClicksAfterDrags';
 import { PageNotice } from './preview/PageNotice';
 import { Panel } from './preview/panel/Panel';
 import { SafeArea } from './preview/SafeArea';
@@ -38,6 +39,7 @@ async function startPreview() {
   );
 }
 
+ignoreClicksAfterDrags();
 startPreview().catch((error: Error) =>
   showNotice('The preview could not start', error.message),
 );

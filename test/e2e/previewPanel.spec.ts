@@ -81,3 +81,19 @@ test('resets to a fresh install that still finds the files in Drive', async ({
 
   await expect(phone.getByText('Latest')).toBeVisible();
 });
+
+test('a swipe with the mouse turns the page and opens nothing', async ({
+  page,
+}) => {
+  const { phone } = await openPanel(page);
+  const { x, y } = await getButton(phone, 'Yearly return').boundingBox();
+
+  await page.mouse.move(x + 120, y + 30);
+  await page.mouse.down();
+  await page.mouse.move(x - 160, y + 30, { steps: 8 });
+  await page.mouse.up();
+
+  await expect(
+    phone.getByRole('tab', { name: 'Maya', selected: true }),
+  ).toBeVisible();
+});
