@@ -16,6 +16,14 @@ import { queryFirstRow } from './queryFirstRow';
 import { runTransaction } from './runTransaction';
 import { writeSettings } from './settingsRepository';
 
+const COPY_STATEMENTS = [
+  ...[...TABLE_NAMES].reverse().map(name => `DELETE FROM main.${name}`),
+  ...TABLE_NAMES.map(name => {
+    const columns = Object.keys(TABLE_COLUMNS[name]).join(', ');
+    return `INSERT INTO main.${name} (${columns}) SELECT ${columns} FROM staging.${name}`;
+  }),
+];
+
 export function deleteStagingDatabase(
   directory: DatabaseDirectory,
 ): Promise<void> {
@@ -58,20 +66,16 @@ export async function copyFromStagingDatabase(
   database: SqlDatabase,
   stagingPath: string,
   settings: Settings,
+  onProgress: (fraction: number) => void,
 ): Promise<void> {
   await database.runAsync('ATTACH ? AS staging', [stagingPath]);
   try {
     // Two journaled files in one transaction would need a super-journal.
     await database.execAsync('PRAGMA staging.journal_mode = OFF');
     await runTransaction(database, async () => {
-      for (const name of [...TABLE_NAMES].reverse()) {
-        await database.execAsync(`DELETE FROM main.${name}`);
-      }
-      for (const name of TABLE_NAMES) {
-        const columns = Object.keys(TABLE_COLUMNS[name]).join(', ');
-        await database.execAsync(
-          `INSERT INTO main.${name} (${columns}) SELECT ${columns} FROM staging.${name}`,
-        );
+      for (const [index, sql] of COPY_STATEMENTS.entries()) {
+        await database.execAsync(sql);
+        onProgress((index + 1) / COPY_STATEMENTS.length);
       }
       await writeSettings(database, settings);
     });

@@ -7,6 +7,7 @@ import { runTransaction } from './runTransaction';
 // the file has one connection at a time.
 
 const SET_UP_SQL = `
+PRAGMA page_size = 32768;
 PRAGMA secure_delete = ON;
 CREATE TABLE IF NOT EXISTS undoChunks (
   replacedAt TEXT NOT NULL,

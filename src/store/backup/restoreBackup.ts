@@ -25,8 +25,20 @@ import {
 } from './backupSelectors';
 import { discardUndoCopy, refreshUndoCopies } from './undoCopies';
 
-/** The share of the progress that writing the staging database takes. */
-const STAGING_FRACTION = 0.7;
+/** The range of the overall progress that each phase covers. */
+const PHASE_RANGES = {
+  staging: [0, 0.3],
+  undoCopy: [0.3, 0.4],
+  swap: [0.4, 0.95],
+} as const;
+
+function createPhaseListener(
+  phase: keyof typeof PHASE_RANGES,
+  onProgress: ProgressListener,
+): ProgressListener {
+  const [start, end] = PHASE_RANGES[phase];
+  return fraction => onProgress(start + fraction * (end - start));
+}
 
 function createRestoredSettings(
   state: RootState,
@@ -51,11 +63,19 @@ function replaceMainData(
       await database.run(async connection => {
         const replaced = getBackupContent(getState());
         if (countRows(replaced.tables) > 0) {
-          const chunks = await serializeBackupContent(replaced, onProgress);
+          const chunks = await serializeBackupContent(
+            replaced,
+            createPhaseListener('undoCopy', onProgress),
+          );
           await writeUndoCopy(services.databases, now, chunks);
         }
         const settings = createRestoredSettings(getState(), content, now);
-        await copyFromStagingDatabase(connection, stagingPath, settings);
+        await copyFromStagingDatabase(
+          connection,
+          stagingPath,
+          settings,
+          createPhaseListener('swap', onProgress),
+        );
         dispatch(householdLoaded({ household, settings }));
       });
     } catch (error) {
@@ -78,18 +98,14 @@ export function restoreBackup(
         services.databases,
         content.tables,
         settings,
-        fraction => onProgress(fraction * STAGING_FRACTION),
+        createPhaseListener('staging', onProgress),
       );
       if (selectIsDatabaseUnreadable(getState())) {
         await database.close(() => promoteStagingDatabase(services.databases));
         const household = buildHousehold(content.tables);
         dispatch(householdLoaded({ household, settings }));
       } else {
-        await dispatch(
-          replaceMainData(content, stagingPath, now, fraction =>
-            onProgress(STAGING_FRACTION + fraction * (1 - STAGING_FRACTION)),
-          ),
-        );
+        await dispatch(replaceMainData(content, stagingPath, now, onProgress));
       }
     } finally {
       // A file that remains is deleted at the next launch.
