@@ -25,7 +25,7 @@ import {
 
 export const CLOSING_NOTE = 'Closed';
 
-export interface ClosureInput {
+interface ClosureInput {
   readonly holdingId: string;
   readonly date: CalendarDate;
   /** Default: the current value. */

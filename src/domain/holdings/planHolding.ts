@@ -12,12 +12,12 @@ import { buildCashFlows, buildValuation, createMeasurement } from './records';
 import { checkHoldingOpen, type EditResult } from './refusal';
 
 /** What the editor can change after creation. */
-export type HoldingDetails = Pick<
+type HoldingDetails = Pick<
   Holding,
   'accountId' | 'name' | 'symbol' | 'ownerPersonId' | 'isCashBalance'
 >;
 
-export interface HoldingCreationInput extends HoldingDetails {
+interface HoldingCreationInput extends HoldingDetails {
   /** The unit price, or the value when `units` is null. */
   readonly priceOrValue: DecimalString;
   /** Null creates a valued holding. */

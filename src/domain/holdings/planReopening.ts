@@ -14,7 +14,7 @@ import { CLOSING_NOTE } from './planClosure';
 import { buildValuation, createMeasurement, getCashFlowsOn } from './records';
 import type { EditResult } from './refusal';
 
-export interface ReopeningInput {
+interface ReopeningInput {
   readonly holdingId: string;
   /** The unit price, or the value when `units` is null. */
   readonly priceOrValue: DecimalString;
@@ -22,9 +22,7 @@ export interface ReopeningInput {
 }
 
 /** Without the note, as in imported data, it is that date's largest one. */
-export function findClosingWithdrawal(
-  history: HoldingHistory,
-): CashFlow | undefined {
+function findClosingWithdrawal(history: HoldingHistory): CashFlow | undefined {
   const closingDate = history.valuations.at(-1)?.date ?? MIN_DATE;
   const withdrawals = getCashFlowsOn(history, closingDate)
     .filter(({ amount }) => toCents(amount) < 0n)

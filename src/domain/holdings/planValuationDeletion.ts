@@ -21,7 +21,7 @@ import {
   type LaterUnitsQuestion,
 } from './unitChange';
 
-export interface ValuationDeletionInput {
+interface ValuationDeletionInput {
   readonly valuation: Valuation;
   /** Default: `suggestsDeletingCashFlows`. */
   readonly deletesCashFlows?: boolean;
@@ -29,7 +29,7 @@ export interface ValuationDeletionInput {
   readonly updatesLaterUnits?: boolean;
 }
 
-export interface ValuationDeletionFacts {
+interface ValuationDeletionFacts {
   /** The cash flows of the same date, without the initial contribution. */
   readonly cashFlows: readonly CashFlow[];
   /** True when keeping them would turn them into gain or loss. */

@@ -47,7 +47,7 @@ export interface ValuationEditInput {
   readonly correctsInitialContribution?: boolean;
 }
 
-export interface ValuationEditFacts {
+interface ValuationEditFacts {
   /** The units that the edit's cash flow pays for. */
   readonly trade: UnitChange | null;
   readonly tradeAmount: Cents;

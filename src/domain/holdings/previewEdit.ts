@@ -6,7 +6,7 @@ import type { ChangeSet } from '../household/changeSet';
 import { getById, type Household } from '../household/household';
 import { getAbsoluteCents, type Cents } from '../numbers/money';
 
-export interface EditPreview {
+interface EditPreview {
   /** Today's value; for a loan, the amount owed. */
   readonly value: Cents;
   /** Null unless the holding is an investment. */

@@ -9,7 +9,7 @@ import {
 } from './records';
 import { getUnitChange, type UnitChange } from './unitChange';
 
-export interface RecordedTrade {
+interface RecordedTrade {
   readonly change: UnitChange;
   readonly cashFlows: readonly CashFlow[];
 }
