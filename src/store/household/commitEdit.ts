@@ -87,12 +87,13 @@ export function commitEdit(
 /** Reverts the edit that the current toast reports. */
 export function undoLastEdit(): AppThunk {
   return async (dispatch, getState) => {
-    const undo = getState().toast?.undo;
+    const { toast } = getState();
+    const undo = toast?.undo;
     if (!undo) {
       return;
     }
     dispatch(toastDismissed());
-    await dispatch(
+    const isSaved = await dispatch(
       commitEdit(
         household => (household === undo.editedHousehold ? undo.changes : {}),
         {
@@ -101,5 +102,9 @@ export function undoLastEdit(): AppThunk {
         },
       ),
     );
+    if (!isSaved) {
+      // The toast holds the only copy of the rows that the edit deleted.
+      dispatch(toastShown(toast));
+    }
   };
 }

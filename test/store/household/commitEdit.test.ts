@@ -113,3 +113,21 @@ test('cancelling after a failed write resolves to false', async () => {
 
   expect(await result).toBe(false);
 });
+
+test('Undo is offered again after its write fails', async () => {
+  const { store, services, readTables } = await createTestStore({
+    tables: fixture,
+  });
+  await store.dispatch(
+    commitEdit(deleteFirstHolding, { message: 'Deleted', canUndo: true }),
+  );
+  services.databases.failStatementAt(1);
+  const failedUndo = store.dispatch(undoLastEdit());
+  await waitForWriteFailure(store);
+  store.dispatch(writeFailureAnswered('cancel'));
+  await failedUndo;
+
+  await store.dispatch(undoLastEdit());
+
+  expect(buildHousehold(await readTables())).toEqual(buildHousehold(fixture));
+});
