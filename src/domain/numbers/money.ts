@@ -38,7 +38,7 @@ export function sumCents(amounts: readonly Cents[]): Cents {
 }
 
 /** Rounds half away from zero. */
-export function roundToCents(amount: Decimal.Value): Cents {
+function roundToCents(amount: Decimal.Value): Cents {
   return toCents(new ExactDecimal(amount).toFixed(2));
 }
 
