@@ -20,7 +20,7 @@ export function readImportFixture(fileName: string) {
   return fs.readFileSync(path.join(__dirname, '../fixtures/import', fileName));
 }
 
-export function listValuesByHolding(household) {
+function listValuesByHolding(household) {
   return Object.fromEntries(
     household.holdings.map(({ id, name }) => [
       name,

@@ -5,7 +5,12 @@ import {
 
 /** Returns the form in which two spellings of one name are equal. */
 export function toNameKey(name: string): string {
-  return name.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ').trim();
+  return name
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/\.(?!\d)/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
 }
 
 const TOTAL_WORD =
@@ -13,7 +18,7 @@ const TOTAL_WORD =
 /** "Total stock market" and "Total return" are names of funds. */
 const FUND_WORD = /\b(market|stock|bond|return|world|intl|international)\b/;
 const STATISTIC_WORD =
-  /^(#|no\.?|nr\.?|id|year|month|week|age|jahr|monat|target|goal|average|paid in|contributions?|growth|gains?|returns?)$|\b(change|difference|diff|delta|veränderung|differenz)\b|^[%+/−-]+$|\(%\)|\D%$/;
+  /^(#|no|nr|id|year|month|week|age|jahr|monat|target|goal|average|paid in|contributions?|growth|gains?|returns?)$|\b(change|difference|diff|delta|veränderung|differenz)\b|^[%+/−-]+$|\(%\)|\D%$/;
 
 export function isTotalName(name: string): boolean {
   const key = toNameKey(name);

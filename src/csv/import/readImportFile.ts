@@ -33,7 +33,7 @@ export interface ImportFile {
   readonly numberFormats: NumberFormats;
 }
 
-export interface ReadOptions {
+interface ReadOptions {
   readonly today: CalendarDate;
   /** An Intl locale. It only preselects the answer to a date question. */
   readonly localeTag: string;

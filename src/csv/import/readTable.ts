@@ -17,7 +17,7 @@ export interface TableRow {
   readonly cells: readonly string[];
 }
 
-export interface Table {
+interface Table {
   readonly delimiter: string;
   readonly rows: readonly TableRow[];
 }

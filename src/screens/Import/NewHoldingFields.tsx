@@ -1,18 +1,15 @@
-import { Chip, ChipGroup } from '../../components/Chip/Chip';
-import { Field } from '../../components/Field/Field';
 import { PickerField } from '../../components/Field/PickerField';
 import { OwnerPicker } from '../../components/Owner/OwnerPicker';
 import { SwitchRow } from '../../components/Row/SwitchRow';
 import type { HoldingTarget } from '../../csv/import/plan/holdingTarget';
 import type { HoldingChoice } from '../../csv/import/plan/importMapping';
-import { ACCOUNT_TYPE_LABELS } from '../../domain/formatting/textFormatters';
 import { canBeCashBalance } from '../../domain/holdings/planHolding';
 import {
   ACCOUNT_TYPES,
   type AccountType,
   type Person,
 } from '../../domain/household/entities';
-import { ACCOUNT_TYPE_TINTS } from '../../styles/theme';
+import { AccountTypePicker } from '../AccountEditor/AccountTypePicker';
 
 interface NewHoldingFieldsProps {
   target: HoldingTarget;
@@ -44,19 +41,11 @@ export function NewHoldingFields({
         onPress={onChooseAccount}
       />
       {isAccountNew && (
-        <Field label="Account type">
-          <ChipGroup>
-            {ACCOUNT_TYPES.map(type => (
-              <Chip
-                key={type}
-                label={ACCOUNT_TYPE_LABELS[type].singular}
-                dotColor={ACCOUNT_TYPE_TINTS[type]}
-                isSelected={type === account.type}
-                onPress={() => onAccountTypeChange(type)}
-              />
-            ))}
-          </ChipGroup>
-        </Field>
+        <AccountTypePicker
+          value={account.type}
+          allowedTypes={ACCOUNT_TYPES}
+          onChange={onAccountTypeChange}
+        />
       )}
       {canBeCashBalance(account, holding.mode) && (
         <SwitchRow

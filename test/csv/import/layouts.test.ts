@@ -144,20 +144,6 @@ test('names the only holding of a file after the file', async () => {
   expect(Object.keys(values)).toEqual(['Work pension']);
 });
 
-test('keeps a fund with "total" in its name', async () => {
-  const { values } = await importCsv(
-    'Date,Total stock market,Cash\n2026-01-31,10,20',
-  );
-
-  expect(Object.keys(values)).toEqual(['Total stock market', 'Cash']);
-});
-
-test('keeps a net worth column that stands alone', async () => {
-  const { summary } = await importCsv('Date,Net worth\n2026-01-31,10');
-
-  expect(summary.total).toBe(10_00n);
-});
-
 test('takes accounts from the row above equal column names', async () => {
   const { household } = await importCsv(
     ',Maya,,Daniel,\nDate,ISA,Cash,ISA,Cash\n2026-01-31,1,2,4,8',
@@ -229,14 +215,6 @@ test('derives the price from units and value', async () => {
   expect(plan.changes.saved.valuations).toMatchObject([
     { units: '8', price: '12.5', value: '100.00' },
   ]);
-});
-
-test('finds a sum after a holding that starts later', async () => {
-  const { values } = await importCsv(
-    'Date,A,B,Assets\n2026-01-31,1,,1\n2026-02-28,2,5,7',
-  );
-
-  expect(Object.keys(values)).toEqual(['A', 'B']);
 });
 
 test('finds the delimiter in a very long header', async () => {

@@ -189,3 +189,11 @@ test('choosing a stored holding creates no account', async () => {
   expect(household.accounts).toHaveLength(1);
   expect(values.Fund['2026-07-31']).toBe('110.00');
 });
+
+test('a stray full stop does not split a holding', async () => {
+  const { household } = await importCsv(
+    'Date,Holding,Value\n2026-06-30,Acme Inc.,1\n2026-07-31,Acme Inc,2',
+  );
+
+  expect(household.holdings).toHaveLength(1);
+});

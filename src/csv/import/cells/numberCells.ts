@@ -42,7 +42,7 @@ export function getOtherMark(mark: DecimalMark): DecimalMark {
   return mark === '.' ? ',' : '.';
 }
 
-export interface MarkEvidence {
+interface MarkEvidence {
   /** The decimal mark, or for an ambiguous number its only mark. */
   readonly mark: DecimalMark;
   /** Is true for a number such as `1.234`, which either convention writes. */

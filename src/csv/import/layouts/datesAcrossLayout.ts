@@ -1,5 +1,6 @@
 import { isDateLike } from '../cells/dateCells';
 import { isBlankNumberCell } from '../cells/numberCells';
+import { inferAccountType, isTotalName } from '../names';
 import type { TableRow } from '../readTable';
 import { findFieldIndexes, getColumnName } from './headings';
 import { createKeyNumberer, hasExtraCells, type Layout } from './layout';
@@ -11,6 +12,9 @@ import {
 } from './readHolding';
 import type { NumberColumn, Source, SourceHolding } from './source';
 
+const LOAN_SECTION =
+  /^(liabilities|debts|loans|schulden|verbindlichkeiten):?$/i;
+
 interface DatesAcrossTable {
   readonly header: TableRow;
   readonly isDate: (cell: string) => boolean;
@@ -21,6 +25,11 @@ interface DatesAcrossTable {
 /** Here a holding's row is what shares a number format. */
 interface HoldingRow extends NumberColumn {
   readonly holding: SourceHolding;
+}
+
+function isAssetHeading(cell: string): boolean {
+  const type = inferAccountType(cell);
+  return type === undefined ? /assets|vermögen/i.test(cell) : type !== 'loan';
 }
 
 /** Reads one row per holding and one column per date. */
@@ -48,6 +57,7 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
   let header = table.header;
   let dateFlags = header.cells.map(isDate);
   let numberKey = createKeyNumberer();
+  let isInLoanSection = false;
 
   /** A sheet with a block per year repeats its header, with new dates. */
   function isRepeatedHeader({ cells }: TableRow): boolean {
@@ -62,10 +72,16 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       return undefined;
     }
     const key = numberKey(readHoldingKey(readField));
+    const holding = readHolding(readField, indexes, {
+      key,
+      line: row.line,
+      name,
+    });
+    const type = isInLoanSection ? 'loan' : holding.account.type;
     const holdingRow = rowsByKey.get(key) ?? {
       name,
       isMoney: true,
-      holding: readHolding(readField, indexes, { key, line: row.line, name }),
+      holding: { ...holding, account: { ...holding.account, type } },
     };
     rowsByKey.set(key, holdingRow);
     return holdingRow;
@@ -77,11 +93,16 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       header = row;
       dateFlags = cells.map(isDate);
       numberKey = createKeyNumberer();
+      isInLoanSection = false;
       return;
     }
     const isValueCell = (cell: string, index: number) =>
       dateFlags[index] && /[\d０-９#]/.test(cell);
     if (!cells.some(isValueCell)) {
+      // A row without values heads a section, or is a holding without values.
+      isInLoanSection =
+        cells.some(cell => LOAN_SECTION.test(cell)) ||
+        (isInLoanSection && !cells.some(isAssetHeading));
       return;
     }
     const column = getHoldingRow(row);
@@ -92,6 +113,7 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       });
       return;
     }
+    isInLoanSection &&= !isTotalName(column.name);
     cells.forEach((text, index) => {
       if (readIndexes.has(index) || isBlankNumberCell(text)) {
         return;

@@ -155,9 +155,9 @@ export function createRecordLayout(
     const readField = createFieldReader(row, indexes);
     const typeText = readField('recordType');
     const type = typeText ? parseRecordType(typeText) : 'valuation';
-    const person = type === 'person' && readPerson(readField);
-    if (person) {
-      source.people.push(person);
+    if (type === 'person') {
+      const person = readPerson(readField);
+      source.people.push(...(person ? [person] : []));
       return;
     }
     if (!isDataRow(row, readField)) {

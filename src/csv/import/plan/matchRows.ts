@@ -1,7 +1,7 @@
 import { groupRows } from '../../../domain/groupRows';
 
 /** Rows match when their keys are equal. A row without a key is passed over. */
-export interface MatchRule<Source, Stored> {
+interface MatchRule<Source, Stored> {
   readonly getSourceKey: (source: Source) => string | undefined;
   readonly getStoredKey: (stored: Stored) => string | undefined;
 }

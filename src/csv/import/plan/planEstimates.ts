@@ -35,7 +35,7 @@ export interface PaidInQuestion {
   readonly firstValue: Cents;
 }
 
-export interface Estimates {
+interface Estimates {
   readonly changes: ChangeSet;
   readonly paidInQuestion?: PaidInQuestion;
 }

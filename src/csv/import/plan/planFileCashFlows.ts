@@ -10,7 +10,7 @@ import type { ParsedCashFlow } from '../parseRecord';
 import type { HoldingTarget, PlanContext } from './holdingTarget';
 import { MATCH_BY_ID, matchRows } from './matchRows';
 
-export interface CashFlowPlan {
+interface CashFlowPlan {
   readonly added: CashFlow[];
   readonly replaced: CashFlow[];
   readonly problems: RowProblem[];
