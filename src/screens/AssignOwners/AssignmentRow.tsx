@@ -30,12 +30,11 @@ export const AssignmentRow = memo(function AssignmentRow({
       <Row title={holding.name} amount={formatMoney(value)} />
       <View role="radiogroup" style={styles.owners}>
         <ChipGroup>
-          {[...people, JOINT_OWNER].map(({ id, name, color }) => (
+          {[...people, JOINT_OWNER].map(({ id, name }) => (
             <Chip
               key={id ?? name}
               label={name}
               accessibilityLabel={`${holding.name}: ${name}`}
-              dotColor={color}
               isSelected={id === ownerPersonId}
               onPress={() => onChange(holding.id, id)}
             />
@@ -47,5 +46,5 @@ export const AssignmentRow = memo(function AssignmentRow({
 });
 
 const styles = StyleSheet.create({
-  owners: { marginTop: -SPACING.sm, paddingBottom: SPACING.lg },
+  owners: { marginTop: -SPACING.xs, paddingBottom: SPACING.lg },
 });

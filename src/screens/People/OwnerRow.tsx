@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { OwnerAvatar } from '../../components/Owner/OwnerAvatar';
 import { JOINT_OWNER } from '../../components/Owner/useOwner';
 import { Row } from '../../components/Row/Row';
@@ -7,14 +8,18 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectOwnerSummary } from '../../store/figures/selectOwnerSummary';
 
+/** A narrower screen needs the room for the total. */
+const MIN_WIDTH_FOR_CHEVRON = 360;
+
 interface OwnerRowProps {
   /** Null is joint. */
   person: Person | null;
-  onPress?: () => void;
+  onPress: () => void;
 }
 
 export function OwnerRow({ person, onPress }: OwnerRowProps) {
   const { formatMoney } = useFormatters();
+  const { width } = useWindowDimensions();
   const { id, name } = person ?? JOINT_OWNER;
   const { total, openHoldingCount } = useAppSelector(state =>
     selectOwnerSummary(state, id),
@@ -29,7 +34,7 @@ export function OwnerRow({ person, onPress }: OwnerRowProps) {
           : formatCount(openHoldingCount, 'holding')
       }
       amount={formatMoney(total)}
-      hasChevron
+      hasChevron={width >= MIN_WIDTH_FOR_CHEVRON}
       onPress={onPress}
     />
   );

@@ -3,6 +3,7 @@ import { AddButton } from '../../components/AddButton/AddButton';
 import { Button } from '../../components/Button/Button';
 import { Card } from '../../components/Card/Card';
 import { RowGroup } from '../../components/Card/RowGroup';
+import { IconTile } from '../../components/IconTile/IconTile';
 import { Notice } from '../../components/Notice/Notice';
 import { OwnerAvatar } from '../../components/Owner/OwnerAvatar';
 import { Row } from '../../components/Row/Row';
@@ -122,9 +123,9 @@ export function PeopleScreen({ navigation }: ScreenProps<'People'>) {
         </RowGroup>
         {hasOpenHoldings && (
           <RowGroup>
-            <OwnerRow person={null} />
+            <OwnerRow person={null} onPress={openAssignOwners} />
             <Row
-              icon="user-tag"
+              leading={<IconTile icon="user-tag" shape="circle" />}
               title="Assign owners"
               hasChevron
               onPress={openAssignOwners}

@@ -48,30 +48,36 @@ export function UpdateFooter({ items, onSave }: UpdateFooterProps) {
     <>
       {activeFigures ? (
         <View style={styles.toolbar}>
-          <AppText
+          <View
+            accessible
             aria-label={`Change, ${amount}`}
-            variant="amount"
-            color={getSignColor(change)}
             style={styles.toolbarAmount}>
-            {amount}
-          </AppText>
-          <Button
-            label="Unchanged"
-            variant="subtle"
-            shape="pill"
-            isDisabled={!canConfirmUnchanged}
-            onPress={() => {
-              dispatch(setUnchanged(items, activeFigures.holding, true));
-              handleNext();
-            }}
-          />
-          <Button
-            label="Next"
-            variant="subtle"
-            shape="pill"
-            icon="arrow-down"
-            onPress={handleNext}
-          />
+            <AppText variant="caption" color="textSecondary">
+              Change
+            </AppText>
+            <AppText variant="amount" color={getSignColor(change)}>
+              {amount}
+            </AppText>
+          </View>
+          <View style={styles.toolbarButtons}>
+            <Button
+              label="Unchanged"
+              variant="subtle"
+              shape="pill"
+              isDisabled={!canConfirmUnchanged}
+              onPress={() => {
+                dispatch(setUnchanged(items, activeFigures.holding, true));
+                handleNext();
+              }}
+            />
+            <Button
+              label="Next"
+              variant="subtle"
+              shape="pill"
+              icon="arrow-down"
+              onPress={handleNext}
+            />
+          </View>
         </View>
       ) : (
         <FooterTotal

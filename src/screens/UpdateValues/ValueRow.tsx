@@ -3,8 +3,6 @@ import { useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { HoldingListSegment } from '../../components/HoldingListSegment/HoldingListSegment';
 import { Icon } from '../../components/Icon/Icon';
-import { OwnerChip } from '../../components/Owner/OwnerChip';
-import { Touchable } from '../../components/Touchable/Touchable';
 import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
 import { describeRefusal } from '../../domain/holdings/describeRefusal';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -16,14 +14,14 @@ import {
   selectIsRowBeingTyped,
   selectIsRowExpanded,
 } from '../../store/bulkUpdate/bulkUpdateSelectors';
-import { rowToggled } from '../../store/bulkUpdate/bulkUpdateSlice';
 import {
   enterPriceOrValue,
   setUnchanged,
 } from '../../store/bulkUpdate/bulkUpdateThunks';
 import { DraftNumberField } from './DraftNumberField';
 import { RowDetails } from './RowDetails';
-import { describeRowStatus, getValueNoun, listRowNotes } from './rowTexts';
+import { getValueNoun, listRowNotes } from './rowTexts';
+import { RowTitle } from './RowTitle';
 import { getFieldWidth, styles } from './styles';
 import { useNextField } from './useNextField';
 
@@ -38,7 +36,7 @@ export const ValueRow = memo(function ValueRow({ item, items }: ValueRowProps) {
   const dispatch = useAppDispatch();
   const { region } = useServices();
   const formatters = useFormatters();
-  const { fontScale } = useWindowDimensions();
+  const windowSize = useWindowDimensions();
   const handleNext = useNextField(items);
   const draft = useAppSelector(state => selectDraft(state, holding.id));
   const evaluation = useAppSelector(state =>
@@ -52,7 +50,6 @@ export const ValueRow = memo(function ValueRow({ item, items }: ValueRowProps) {
   );
 
   const { facts, outcome } = evaluation;
-  const status = describeRowStatus(figures, evaluation, formatters);
   const error =
     outcome.status === 'invalid' && !isBeingTyped
       ? {
@@ -77,36 +74,15 @@ export const ValueRow = memo(function ValueRow({ item, items }: ValueRowProps) {
     <HoldingListSegment item={item}>
       <View style={styles.row}>
         <View style={styles.mainLine}>
-          <Touchable
-            aria-expanded={isExpanded}
-            aria-label={`${holding.name}, ${status.prefix}${status.text}`}
-            accessibilityHint="Shows more fields"
-            onPress={() => dispatch(rowToggled(holding.id))}
-            style={styles.titles}>
-            <View style={styles.titleLine}>
-              <AppText variant="row" style={styles.shrink}>
-                {holding.name}
-              </AppText>
-              <Icon
-                name={isExpanded ? 'chevron-up' : 'chevron-down'}
-                size={9}
-                color="textSecondary"
-              />
-            </View>
-            {item.isNameAmbiguous && (
-              <OwnerChip ownerPersonId={holding.ownerPersonId} />
-            )}
-            <AppText variant="caption" color="textSecondary">
-              {status.prefix}
-              <AppText variant="caption" color={status.color}>
-                {status.text}
-              </AppText>
-            </AppText>
-          </Touchable>
+          <RowTitle
+            item={item}
+            evaluation={evaluation}
+            isExpanded={isExpanded}
+          />
           <View
             style={[
               styles.field,
-              { width: getFieldWidth(characterCount, fontScale) },
+              { width: getFieldWidth(characterCount, windowSize) },
             ]}>
             <DraftNumberField
               holding={holding}
@@ -123,7 +99,10 @@ export const ValueRow = memo(function ValueRow({ item, items }: ValueRowProps) {
               defaultNumber={facts.currentPriceOrValue}
               value={draft.priceOrValue}
               error={rowError}
-              style={styles.input}
+              style={[
+                styles.input,
+                draft.priceOrValue !== '' && styles.filledInput,
+              ]}
               onChangeText={text =>
                 dispatch(enterPriceOrValue(items, holding, text))
               }

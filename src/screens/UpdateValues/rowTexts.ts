@@ -66,11 +66,11 @@ export function describeRowStatus(
   figures: HoldingFigures,
   { facts, outcome }: DraftEvaluation,
   formatters: Formatters,
-): ColoredText & { prefix: string } {
+): ColoredText & { unitsText: string | null } {
   const isValid = outcome.status === 'valid';
   const units = (isValid ? outcome.input.units : undefined) ?? facts.heldUnits;
   return {
-    prefix: units === null ? '' : `${describeUnitCount(formatters, units)} · `,
+    unitsText: units && `${describeUnitCount(formatters, units)} ·`,
     ...(isValid
       ? describeChange(figures, outcome, formatters)
       : describeLastValuation(figures, facts, formatters)),

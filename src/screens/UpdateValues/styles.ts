@@ -1,19 +1,28 @@
-import { StyleSheet } from 'react-native';
-import { SIZE, SPACING } from '../../styles/tokens';
+import { StyleSheet, type ScaledSize } from 'react-native';
+import { FONT, SIZE, SPACING } from '../../styles/tokens';
 
-const MIN_CHARACTER_COUNT = 9;
 const CHARACTER_WIDTH = 11;
 const FIELD_PADDING = 26;
+const MAX_SHORT_NAME_LENGTH = 24;
 
 /** Grows with the number, so that a long one is never cut off. */
-export function getFieldWidth(characterCount: number, fontScale: number) {
-  const count = Math.max(characterCount, MIN_CHARACTER_COUNT);
-  return count * CHARACTER_WIDTH * fontScale + FIELD_PADDING;
+export function getFieldWidth(
+  characterCount: number,
+  { width, fontScale }: ScaledSize,
+): number {
+  return Math.max(
+    Math.min(width * 0.32, 140),
+    characterCount * CHARACTER_WIDTH * fontScale + FIELD_PADDING,
+  );
+}
+
+/** With less room than this beside it, the field moves under the name. */
+export function getMinNameWidth(name: string, fontScale: number): number {
+  return (name.length > MAX_SHORT_NAME_LENGTH ? 160 : 104) * fontScale;
 }
 
 export const styles = StyleSheet.create({
   row: { paddingVertical: 10, gap: SPACING.xs },
-  // A field that would squeeze the name moves to its own line.
   mainLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -24,16 +33,28 @@ export const styles = StyleSheet.create({
   titles: {
     flexGrow: 1,
     flexShrink: 1,
-    flexBasis: 110,
     minHeight: SIZE.touchTarget,
     alignItems: 'flex-start',
     justifyContent: 'center',
     gap: 2,
   },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  shrink: { flexShrink: 1 },
+  titleLine: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+  },
+  name: { flexShrink: 1, minWidth: 0 },
+  statusLine: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: 3,
+  },
   field: { maxWidth: '100%', marginLeft: 'auto' },
   input: { textAlign: 'right' },
+  // Sets typed text apart from the last value, which is the placeholder.
+  filledInput: { fontFamily: FONT.semiBold },
   details: { gap: SPACING.md, paddingBottom: SPACING.sm },
   toolbar: {
     flexDirection: 'row',
@@ -44,5 +65,6 @@ export const styles = StyleSheet.create({
     marginTop: -SPACING.sm,
     marginBottom: -SPACING.xs,
   },
+  toolbarButtons: { flexDirection: 'row', gap: SPACING.sm },
   toolbarAmount: { flexGrow: 1 },
 });

@@ -4,17 +4,22 @@ import { useReducedMotion } from 'react-native-reanimated';
 import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
 import type { DraftControl } from '../../domain/bulkUpdate/valueDraft';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectActiveField } from '../../store/bulkUpdate/bulkUpdateSelectors';
-import { SIZE } from '../../styles/tokens';
+import {
+  selectActiveField,
+  selectIsRowExpanded,
+} from '../../store/bulkUpdate/bulkUpdateSelectors';
 
 const RETRY_DELAY_MS = 100;
 
-/** An expanded row can be taller than the space above the keyboard. */
-function getRowAlignment(field: DraftControl) {
-  if (field === 'priceOrValue') {
-    return { viewPosition: 0, viewOffset: SIZE.row };
+/**
+ * Returns where to align the row, from 0 (top) to 1 (bottom). An expanded row
+ * can be taller than the space above the keyboard, so it depends on the field.
+ */
+function getViewPosition(field: DraftControl, isExpanded: boolean): number {
+  if (!isExpanded || field === 'units') {
+    return 0.5;
   }
-  return { viewPosition: field === 'units' ? 0.5 : 1 };
+  return field === 'priceOrValue' ? 0 : 1;
 }
 
 /**
@@ -23,6 +28,10 @@ function getRowAlignment(field: DraftControl) {
  */
 export function useActiveRowScrolling(items: readonly HoldingListItem[]) {
   const activeField = useAppSelector(selectActiveField);
+  const isExpanded = useAppSelector(
+    state =>
+      activeField !== null && selectIsRowExpanded(state, activeField.holdingId),
+  );
   const isMotionReduced = useReducedMotion();
   const listRef = useRef<FlatList<HoldingListItem>>(null);
   const retryTimerRef = useRef<ReturnType<typeof setTimeout>>(undefined);
@@ -35,10 +44,10 @@ export function useActiveRowScrolling(items: readonly HoldingListItem[]) {
       listRef.current?.scrollToIndex({
         index,
         animated: !isMotionReduced,
-        ...getRowAlignment(activeField.field),
+        viewPosition: getViewPosition(activeField.field, isExpanded),
       });
     }
-  }, [items, activeField, isMotionReduced]);
+  }, [items, activeField, isExpanded, isMotionReduced]);
 
   useEffect(() => {
     scrollToActiveRow();

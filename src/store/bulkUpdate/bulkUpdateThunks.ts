@@ -14,6 +14,7 @@ import {
 } from './bulkUpdateSelectors';
 import {
   activeFieldChanged,
+  bulkUpdateReset,
   draftsChanged,
   saveRefused,
 } from './bulkUpdateSlice';
@@ -106,10 +107,10 @@ export function saveBulkUpdate(items: Items): AppThunk<Promise<boolean>> {
       items,
     );
     if (firstInvalidField) {
-      dispatch(saveRefused({ ...firstInvalidField }));
+      dispatch(saveRefused(firstInvalidField));
       return false;
     }
-    return dispatch(
+    const isSaved = await dispatch(
       commitEdit(
         (household, context) => planBulkUpdate(household, inputs, context),
         {
@@ -118,5 +119,9 @@ export function saveBulkUpdate(items: Items): AppThunk<Promise<boolean>> {
         },
       ),
     );
+    if (isSaved) {
+      dispatch(bulkUpdateReset());
+    }
+    return isSaved;
   };
 }

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { findSelectedTab } from '../../support/dashboardActions';
 import { createSavedView } from '../../support/factories';
 import { createHoldingTables } from '../../support/holdingFixtures';
 import { createOwnerTables, personA } from '../../support/ownerTables';
@@ -68,6 +69,18 @@ describe('rows', () => {
     expect(screen.getByLabelText('Change, +$100.00')).toBeOnTheScreen();
   });
 
+  test('name the owner of holdings with the same name', async () => {
+    const tables = createOwnerTables();
+    tables.holdings[2].name = 'Fund A';
+
+    await openUpdateValues(tables);
+
+    expect(await findControl('Fund A, A, Value on Dec 31')).toBeOnTheScreen();
+    expect(
+      await findControl('Fund A, Joint, Value on Dec 31'),
+    ).toBeOnTheScreen();
+  });
+
   test('exclude closed holdings', async () => {
     await openUpdateValues(
       createRowTables([...ROWS, { name: 'Sold', archived: true }]),
@@ -91,6 +104,7 @@ describe('rows', () => {
     await renderApp({ tables: createOwnerTables({ views: [view] }) });
 
     await press('Mine');
+    await findSelectedTab('Mine');
     await press('Update values');
 
     expect(await findField('Fund A, new value')).toBeOnTheScreen();
