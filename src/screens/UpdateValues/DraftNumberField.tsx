@@ -1,4 +1,4 @@
-import { useEffect, useRef } from 'react';
+import { useContext, useEffect, useRef } from 'react';
 import { Platform, type TextInput } from 'react-native';
 import {
   NumberField,
@@ -13,6 +13,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectActiveField } from '../../store/bulkUpdate/bulkUpdateSelectors';
 import { activeFieldChanged } from '../../store/bulkUpdate/bulkUpdateSlice';
+import { ActiveInputContext } from './useActiveFieldScrolling';
 
 // iOS adds a toolbar to the decimal pad for "next", which would repeat the footer's.
 const RETURN_KEY_TYPE = Platform.OS === 'ios' ? undefined : 'next';
@@ -33,6 +34,7 @@ export function DraftNumberField({
 }: DraftNumberFieldProps) {
   const dispatch = useAppDispatch();
   const { areAmountsHidden, formatFieldNumber } = useFormatters();
+  const setActiveInput = useContext(ActiveInputContext);
   const inputRef = useRef<TextInput>(null);
   const kind = getFieldKind(field, holding);
   const activation = useAppSelector(state => {
@@ -45,8 +47,10 @@ export function DraftNumberField({
   useEffect(() => {
     if (activation) {
       inputRef.current?.focus();
+      setActiveInput(inputRef.current);
+      return () => setActiveInput(null);
     }
-  }, [activation]);
+  }, [activation, setActiveInput]);
 
   function getPlaceholder(): string | undefined {
     if (defaultNumber === null) {

@@ -1,27 +1,20 @@
 import { memo, useCallback } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList, View, type ListRenderItem } from 'react-native';
 import { DateField } from '../../components/Field/DateField';
 import { useScreenContentStyle } from '../../components/Screen/ScreenScrollView';
 import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectBulkDate } from '../../store/bulkUpdate/bulkUpdateSelectors';
 import { bulkDateChanged } from '../../store/bulkUpdate/bulkUpdateSlice';
-import { useActiveRowScrolling } from './useActiveRowScrolling';
+import { styles } from './styles';
+import {
+  ActiveInputContext,
+  useActiveFieldScrolling,
+} from './useActiveFieldScrolling';
 import { ValueRow } from './ValueRow';
 
 interface ValueListProps {
   items: readonly HoldingListItem[];
-}
-
-function UpdateDateField() {
-  const dispatch = useAppDispatch();
-  return (
-    <DateField
-      label="As of"
-      value={useAppSelector(selectBulkDate)}
-      onChange={date => dispatch(bulkDateChanged(date))}
-    />
-  );
 }
 
 function getItemKey({ figures }: HoldingListItem): string {
@@ -29,26 +22,46 @@ function getItemKey({ figures }: HoldingListItem): string {
 }
 
 export const ValueList = memo(function ValueList({ items }: ValueListProps) {
+  const dispatch = useAppDispatch();
+  const date = useAppSelector(selectBulkDate);
   const contentStyle = useScreenContentStyle();
-  const scrollingProps = useActiveRowScrolling(items);
+  const scrolling = useActiveFieldScrolling(items);
   const renderItem = useCallback<ListRenderItem<HoldingListItem>>(
     ({ item }) => <ValueRow item={item} items={items} />,
     [items],
   );
 
   return (
-    <FlatList
-      testID="value-list"
-      data={items}
-      keyExtractor={getItemKey}
-      renderItem={renderItem}
-      ListHeaderComponent={UpdateDateField}
-      contentContainerStyle={contentStyle}
-      windowSize={7}
-      keyboardShouldPersistTaps="handled"
-      // Android cannot focus an input that is detached from its parent.
-      removeClippedSubviews={false}
-      {...scrollingProps}
-    />
+    <View
+      ref={scrolling.viewportRef}
+      collapsable={false}
+      // The viewport shrinks when the keyboard opens.
+      onLayout={scrolling.centerActiveInput}
+      style={styles.viewport}>
+      <ActiveInputContext value={scrolling.setActiveInput}>
+        <FlatList
+          ref={scrolling.listRef}
+          testID="value-list"
+          data={items}
+          keyExtractor={getItemKey}
+          renderItem={renderItem}
+          ListHeaderComponent={
+            <View ref={scrolling.headerRef} collapsable={false}>
+              <DateField
+                label="As of"
+                value={date}
+                onChange={newDate => dispatch(bulkDateChanged(newDate))}
+              />
+            </View>
+          }
+          contentContainerStyle={contentStyle}
+          windowSize={5}
+          keyboardShouldPersistTaps="handled"
+          // Android cannot focus an input that is detached from its parent.
+          removeClippedSubviews={false}
+          onScrollToIndexFailed={scrolling.handleScrollFailure}
+        />
+      </ActiveInputContext>
+    </View>
   );
 });

@@ -18,10 +18,11 @@ export function getFieldWidth(
 
 /** With less room than this beside it, the field moves under the name. */
 export function getMinNameWidth(name: string, fontScale: number): number {
-  return (name.length > MAX_SHORT_NAME_LENGTH ? 160 : 104) * fontScale;
+  return (name.length > MAX_SHORT_NAME_LENGTH ? 170 : 104) * fontScale;
 }
 
 export const styles = StyleSheet.create({
+  viewport: { flex: 1 },
   row: { paddingVertical: 10, gap: SPACING.xs },
   mainLine: {
     flexDirection: 'row',
