@@ -9,7 +9,7 @@ export const personA = createPerson({ name: 'A', color: '#B9B3FA' });
 export const personB = createPerson({ name: 'B', color: '#72E1F5' });
 export const personC = createPerson({ name: 'C', color: '#F0BF54' });
 export const broker = createAccount({ name: 'Shared broker' });
-export const pension = createAccount({ name: 'Work plan', type: 'pension' });
+const pension = createAccount({ name: 'Work plan', type: 'pension' });
 
 const HOLDINGS = [
   { name: 'Fund A', owner: personA, account: broker, value: '300.00' },

@@ -3,7 +3,7 @@ import { sumCents, type Cents } from '../numbers/money';
 import type { DraftOutcome } from './evaluateDraft';
 import type { FieldAddress } from './valueDraft';
 
-export interface BulkUpdateSummary {
+interface BulkUpdateSummary {
   /** The rows that are not empty, invalid ones included. */
   readonly filledCount: number;
   readonly inputs: readonly ValueUpdateInput[];

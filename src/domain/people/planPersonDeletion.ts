@@ -15,7 +15,7 @@ interface PersonDeletionInput {
 }
 
 /** The side effects that the confirmation must state. */
-export interface PersonDeletionEffects {
+interface PersonDeletionEffects {
   /** Fewer than two people remain, so every holding becomes joint. */
   readonly removesAllOwners: boolean;
   readonly deletedViews: readonly SavedView[];

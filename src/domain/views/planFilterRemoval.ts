@@ -1,7 +1,7 @@
 import type { SavedView } from '../household/entities';
 
 /** A `ChangeSet` whose two lists of views are always present. */
-export interface ViewChanges {
+interface ViewChanges {
   readonly saved: { readonly views: readonly SavedView[] };
   readonly deleted: { readonly views: readonly SavedView[] };
 }

@@ -1,12 +1,8 @@
 import { useEffect } from 'react';
 import { Keyboard } from 'react-native';
-import { Button } from '../../components/Button/Button';
-import { Card } from '../../components/Card/Card';
 import { Screen } from '../../components/Screen/Screen';
 import { ScreenHeader } from '../../components/Screen/ScreenHeader';
-import { ScreenScrollView } from '../../components/Screen/ScreenScrollView';
 import { useDiscardGuard } from '../../components/Sheet/useDiscardGuard';
-import { StatusMessage } from '../../components/StatusMessage/StatusMessage';
 import { useServices } from '../../hooks/useServices';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
@@ -52,27 +48,9 @@ export function UpdateValuesScreen({
     }
   }
 
-  const header = <ScreenHeader title="Update values" backButton="close" />;
-
-  if (items.length === 0) {
-    return (
-      <Screen header={header}>
-        <ScreenScrollView>
-          <Card>
-            <StatusMessage
-              icon="pen"
-              title="Nothing to update"
-              message="There are no open holdings here. Add a holding to an account first.">
-              <Button label="Go back" onPress={navigation.goBack} />
-            </StatusMessage>
-          </Card>
-        </ScreenScrollView>
-      </Screen>
-    );
-  }
   return (
     <Screen
-      header={header}
+      header={<ScreenHeader title="Update values" backButton="close" />}
       footer={<UpdateFooter items={items} onSave={handleSave} />}
       sheet={discardSheet}>
       <ValueList items={items} />
