@@ -62,13 +62,14 @@ export function HoldingPlanRow({ plan, people, onPress }: HoldingPlanRowProps) {
     );
   }
   const { total, gain, hasInvestments } = calculateSummary([plan.figures]);
+  const gainText = `${formatSignedMoney(gain)} ${gain < 0n ? 'loss' : 'gain'}`;
   return (
     <Row
       leading={<AccountTypeTile type={plan.target.account.type} />}
       title={name}
       subtitle={describeTarget(plan, people)}
       amount={formatMoney(total)}
-      detail={hasInvestments ? `${formatSignedMoney(gain)} gain` : undefined}
+      detail={hasInvestments ? gainText : undefined}
       detailColor={getSignColor(gain)}
       onPress={onPress}
     />
