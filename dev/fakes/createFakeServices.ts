@@ -50,5 +50,3 @@ export function createFakeServices({
   } satisfies Services;
   return { ...services, appearances };
 }
-
-export type FakeServices = ReturnType<typeof createFakeServices>;

@@ -22,7 +22,7 @@ const PRESSABLE_ROLES = [
   'switch',
 ] as const;
 
-export interface OpenOptions extends Installation {
+interface OpenOptions extends Installation {
   conditions?: Partial<Conditions>;
   isProduction?: boolean;
   today?: string;
