@@ -33,31 +33,31 @@ async function takeSnapshot(device) {
   return { state: device.state, database: await device.readDatabase() };
 }
 
-/**
- * Performs random actions until `name` has an input that reaches the database.
- * The returned function repeats it with the statement at `offset` failing.
- */
+/** The same `seed` gives the same input, as long as nothing is saved. */
+async function performWithFailureAt(offset, { device, name, seed }) {
+  const { databases } = device.services;
+  databases.failStatementAt(offset);
+  const outcome = await performAction(device, new RandomInput(seed), name);
+  databases.clearFailures();
+  return outcome;
+}
+
+/** Performs random actions until `name` has an input that runs a statement. */
 async function prepareAction(name) {
   const random = new RandomInput(WRITING_ACTION_NAMES.indexOf(name) + 1);
   const device = await ModelDevice.create();
-  const { databases } = device.services;
 
   for (let count = 1; ; count++) {
     await performAction(device, random, pickActionName(device, random));
-    const inputSeed = random.getInteger(1, 1_000_000);
-    const performWithFailure = async offset => {
-      databases.failStatementAt(offset);
-      const input = new RandomInput(inputSeed);
-      const outcome = await performAction(device, input, name);
-      databases.clearFailures();
-      return outcome;
-    };
-    const isReady =
+    const action = { device, name, seed: random.getInteger(1, 1_000_000) };
+    if (
       count >= MIN_PRECEDING_ACTION_COUNT &&
-      ACTIONS[name].listTargets(device).length > 0;
-    const previous = isReady && (await takeSnapshot(device));
-    if (isReady && (await performWithFailure(0)) === 'failed') {
-      return { device, random, previous, performWithFailure };
+      ACTIONS[name].listTargets(device).length > 0
+    ) {
+      const previous = await takeSnapshot(device);
+      if ((await performWithFailureAt(0, action)) === 'failed') {
+        return { device, random, action, previous };
+      }
     }
   }
 }
@@ -65,10 +65,10 @@ async function prepareAction(name) {
 test.each(WRITING_ACTION_NAMES)(
   'a failure at any statement of %s leaves the database and the store as they were',
   async name => {
-    const { device, previous, performWithFailure } = await prepareAction(name);
+    const { device, action, previous } = await prepareAction(name);
 
     let offset = 0;
-    while ((await performWithFailure(offset)) === 'failed') {
+    while ((await performWithFailureAt(offset, action)) === 'failed') {
       expect(await takeSnapshot(device)).toEqual(previous);
       offset += 1;
     }
@@ -78,11 +78,11 @@ test.each(WRITING_ACTION_NAMES)(
 );
 
 test.each(EDIT_ACTION_NAMES)('Retry saves %s exactly once', async name => {
-  const { device, random, previous, performWithFailure } =
-    await prepareAction(name);
+  const { device, random, action, previous } = await prepareAction(name);
   device.writeFailureAnswer = 'retry';
 
-  const outcome = await performWithFailure(getMinStatementCount(name) - 1);
+  const offset = getMinStatementCount(name) - 1;
+  const outcome = await performWithFailureAt(offset, action);
 
   const database = await device.readDatabase();
   expect(outcome).toBe('completed');
