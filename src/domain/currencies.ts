@@ -1,6 +1,6 @@
 import { data as isoCurrencies } from 'currency-codes';
 
-export interface Currency {
+interface Currency {
   readonly code: string;
   readonly name: string;
   readonly countries: readonly string[];

@@ -9,7 +9,7 @@ import {
 import { fromCents, toCents, type DecimalString } from '../numbers/money';
 import { parseNumber, type NumberSeparators } from '../numbers/parseNumber';
 
-export type NumberReading =
+type NumberReading =
   { value: DecimalString; error?: never } | { value?: never; error: string };
 
 /** Reads the text of a number field into its stored form, or the message for it. */

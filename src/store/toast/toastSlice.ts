@@ -3,7 +3,7 @@ import type { ChangeSet } from '../../domain/household/changeSet';
 import type { Household } from '../../domain/household/household';
 import { changesCommitted, householdLoaded } from '../household/householdSlice';
 
-export interface ToastContent {
+interface ToastContent {
   readonly message: string;
   readonly undo?: {
     readonly changes: ChangeSet;
