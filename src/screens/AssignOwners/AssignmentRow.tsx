@@ -16,7 +16,7 @@ interface AssignmentRowProps {
   onChange: (holdingId: string, ownerPersonId: string | null) => void;
 }
 
-export const AssignmentRow = memo(function AssignmentRow({
+export const AssignmentRow = memo(function AssignmentRowContent({
   item,
   ownerPersonId,
   onChange,

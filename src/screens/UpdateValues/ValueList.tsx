@@ -21,7 +21,9 @@ function getItemKey({ figures }: HoldingListItem): string {
   return figures.holding.id;
 }
 
-export const ValueList = memo(function ValueList({ items }: ValueListProps) {
+export const ValueList = memo(function ValueListContent({
+  items,
+}: ValueListProps) {
   const dispatch = useAppDispatch();
   const date = useAppSelector(selectBulkDate);
   const contentStyle = useScreenContentStyle();

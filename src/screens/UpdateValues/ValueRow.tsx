@@ -30,7 +30,10 @@ interface ValueRowProps {
   items: readonly HoldingListItem[];
 }
 
-export const ValueRow = memo(function ValueRow({ item, items }: ValueRowProps) {
+export const ValueRow = memo(function ValueRowContent({
+  item,
+  items,
+}: ValueRowProps) {
   const { figures } = item;
   const { holding } = figures;
   const dispatch = useAppDispatch();
