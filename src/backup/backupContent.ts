@@ -3,6 +3,7 @@ import {
   type HouseholdTables,
   type TableName,
 } from '../domain/household/household';
+import type { ProgressListener } from '../services/progress';
 
 export const BACKUP_SCHEMA_VERSION = 1;
 
@@ -11,9 +12,6 @@ export interface BackupContent {
   readonly baseCurrency: string;
   readonly tables: HouseholdTables;
 }
-
-/** Receives the completed fraction, from 0 to 1. */
-export type ProgressListener = (fraction: number) => void;
 
 type RowLists = Readonly<Record<TableName, readonly unknown[]>>;
 

@@ -3,7 +3,8 @@ import {
   TAG_BYTE_COUNT,
   type CryptoProvider,
 } from '../services/CryptoProvider';
-import type { BackupContent, ProgressListener } from './backupContent';
+import type { ProgressListener } from '../services/progress';
+import type { BackupContent } from './backupContent';
 import { BackupFileError } from './BackupFileError';
 import type { BackupKey } from './backupKey';
 import { forEachChunk } from './forEachChunk';

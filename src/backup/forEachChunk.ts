@@ -1,18 +1,19 @@
-import { yieldToEventLoop } from '../services/yieldToEventLoop';
+import { forEachInSlices } from '../services/forEachInSlices';
 
-/** About 20 ms of validation on Hermes. */
-export const ROWS_PER_CHUNK = 2000;
+/** About 10 ms of validation on Hermes. */
+export const ROWS_PER_CHUNK = 1000;
 
-/** Calls `processRange` for consecutive ranges, yielding to the UI between. */
-export async function forEachChunk(
+/** Calls `processRange` for consecutive ranges, without blocking the UI. */
+export function forEachChunk(
   length: number,
   chunkLength: number,
   processRange: (start: number, end: number) => void,
 ): Promise<void> {
-  for (let start = 0; start < length; start += chunkLength) {
-    if (start > 0) {
-      await yieldToEventLoop();
-    }
-    processRange(start, Math.min(start + chunkLength, length));
-  }
+  const starts = Array.from(
+    { length: Math.ceil(length / chunkLength) },
+    (_, index) => index * chunkLength,
+  );
+  return forEachInSlices(starts, start =>
+    processRange(start, Math.min(start + chunkLength, length)),
+  );
 }

@@ -8,11 +8,11 @@ import {
   valuationSchema,
 } from '../domain/household/entities';
 import type { RowByTable, TableName } from '../domain/household/household';
+import type { ProgressListener } from '../services/progress';
 import {
   createRowCounter,
   BACKUP_SCHEMA_VERSION,
   type BackupContent,
-  type ProgressListener,
 } from './backupContent';
 import { BackupFileError } from './BackupFileError';
 import { createIntegrityChecks } from './createIntegrityChecks';

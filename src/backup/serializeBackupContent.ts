@@ -1,9 +1,9 @@
 import { TABLE_NAMES } from '../domain/household/household';
+import type { ProgressListener } from '../services/progress';
 import {
   createRowCounter,
   BACKUP_SCHEMA_VERSION,
   type BackupContent,
-  type ProgressListener,
 } from './backupContent';
 import { forEachChunk, ROWS_PER_CHUNK } from './forEachChunk';
 

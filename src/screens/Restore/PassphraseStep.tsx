@@ -1,5 +1,4 @@
 import { useState } from 'react';
-import type { ProgressListener } from '../../backup/backupContent';
 import { FAILURE_TEXTS } from '../../components/BackupNotice/failureTexts';
 import { Button } from '../../components/Button/Button';
 import { TextField } from '../../components/Field/TextField';
@@ -9,6 +8,7 @@ import { StatusMessage } from '../../components/StatusMessage/StatusMessage';
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useSingleFlight } from '../../hooks/useSingleFlight';
+import type { ProgressListener } from '../../services/progress';
 import { describeBackup } from './describeBackup';
 import { StepPage } from './StepPage';
 

@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
-import type { ProgressListener } from '../../backup/backupContent';
 import { useDriveConnection } from '../../hooks/useDriveConnection';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { RemoteBackup } from '../../services/BackupStore';
+import type { ProgressListener } from '../../services/progress';
 import { toBackupFailure } from '../../store/backup/backupFailure';
 import { selectUndoTimestamps } from '../../store/backup/backupSelectors';
 import { enableBackup } from '../../store/backup/backupSetup';

@@ -1,6 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
-import type { ProgressListener } from '../../backup/backupContent';
+import type { ProgressListener } from '../../services/progress';
 import { toBackupFailure } from '../../store/backup/backupFailure';
 import type { RestoreStep, RestoreTask } from './restoreSteps';
 

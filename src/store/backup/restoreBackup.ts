@@ -1,8 +1,4 @@
-import {
-  countRows,
-  type BackupContent,
-  type ProgressListener,
-} from '../../backup/backupContent';
+import { countRows, type BackupContent } from '../../backup/backupContent';
 import { serializeBackupContent } from '../../backup/serializeBackupContent';
 import {
   buildStagingDatabase,
@@ -16,6 +12,7 @@ import {
   advanceRevision,
   type Settings,
 } from '../../domain/household/settings';
+import { scaleProgress, type ProgressListener } from '../../services/progress';
 import { householdLoaded } from '../household/householdSlice';
 import { selectSettings } from '../selectors';
 import type { AppThunk, RootState } from '../types';
@@ -24,21 +21,6 @@ import {
   selectIsDatabaseUnreadable,
 } from './backupSelectors';
 import { discardUndoCopy, refreshUndoCopies } from './undoCopies';
-
-/** The range of the overall progress that each phase covers. */
-const PHASE_RANGES = {
-  staging: [0, 0.3],
-  undoCopy: [0.3, 0.4],
-  swap: [0.4, 0.95],
-} as const;
-
-function createPhaseListener(
-  phase: keyof typeof PHASE_RANGES,
-  onProgress: ProgressListener,
-): ProgressListener {
-  const [start, end] = PHASE_RANGES[phase];
-  return fraction => onProgress(start + fraction * (end - start));
-}
 
 function createRestoredSettings(
   state: RootState,
@@ -65,7 +47,7 @@ function replaceMainData(
         if (countRows(replaced.tables) > 0) {
           const chunks = await serializeBackupContent(
             replaced,
-            createPhaseListener('undoCopy', onProgress),
+            scaleProgress(onProgress, 0.3, 0.4),
           );
           await writeUndoCopy(services.databases, now, chunks);
         }
@@ -74,7 +56,7 @@ function replaceMainData(
           connection,
           stagingPath,
           settings,
-          createPhaseListener('swap', onProgress),
+          scaleProgress(onProgress, 0.4, 0.95),
         );
         dispatch(householdLoaded({ household, settings }));
       });
@@ -98,7 +80,7 @@ export function restoreBackup(
         services.databases,
         content.tables,
         settings,
-        createPhaseListener('staging', onProgress),
+        scaleProgress(onProgress, 0, 0.3),
       );
       if (selectIsDatabaseUnreadable(getState())) {
         await database.close(() => promoteStagingDatabase(services.databases));

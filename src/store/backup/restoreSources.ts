@@ -1,7 +1,4 @@
-import type {
-  BackupContent,
-  ProgressListener,
-} from '../../backup/backupContent';
+import type { BackupContent } from '../../backup/backupContent';
 import {
   assertBackupSize,
   decryptBackupFile,
@@ -16,6 +13,7 @@ import {
   type CalendarDate,
 } from '../../domain/dates/calendarDate';
 import type { RemoteBackup } from '../../services/BackupStore';
+import type { ProgressListener } from '../../services/progress';
 import type { AppThunk } from '../types';
 import { requestDrive } from './driveAccess';
 

@@ -1,7 +1,7 @@
-import type { ProgressListener } from '../../backup/backupContent';
 import { createBackupFile } from '../../backup/backupFile';
 import type { BackupKey } from '../../backup/backupKey';
 import { createBackupFileName } from '../../backup/backupPolicy';
+import type { ProgressListener } from '../../services/progress';
 import { updatePreferences } from '../preferences/preferenceThunks';
 import { selectToday } from '../selectors';
 import { toastShown } from '../toast/toastSlice';

@@ -1,14 +1,12 @@
 import { subDays } from 'date-fns/subDays';
-import type {
-  BackupContent,
-  ProgressListener,
-} from '../../backup/backupContent';
+import type { BackupContent } from '../../backup/backupContent';
 import { parseBackupContent } from '../../backup/parseBackupContent';
 import {
   deleteUndoCopy,
   pruneUndoCopies,
   readUndoCopy,
 } from '../../database/undoCopyRepository';
+import type { ProgressListener } from '../../services/progress';
 import type { AppThunk } from '../types';
 import { undoCopiesListed } from './backupSlice';
 
