@@ -17,7 +17,8 @@ import {
 import { fromCents, toCents } from '../../domain/numbers/money';
 import type { NumberSeparators } from '../../domain/numbers/parseNumber';
 import type { SharedFile } from '../../services/FileExchange';
-import { forEachInSlices, type ProgressListener } from '../forEachInSlices';
+import { forEachInSlices } from '../../services/forEachInSlices';
+import type { ProgressListener } from '../../services/progress';
 import {
   EXPORT_COLUMNS,
   EXPORT_HEADINGS,

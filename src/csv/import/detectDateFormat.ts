@@ -1,5 +1,5 @@
 import { addMonths, type CalendarDate } from '../../domain/dates/calendarDate';
-import { forEachInSlices } from '../forEachInSlices';
+import { forEachInSlices } from '../../services/forEachInSlices';
 import { DATE_ORDERS, parseDateCell, type DateOrder } from './cells/dateCells';
 import type { SourceRecord } from './layouts/source';
 

@@ -1,4 +1,5 @@
-import { forEachInSlices, type ProgressListener } from '../forEachInSlices';
+import { forEachInSlices } from '../../services/forEachInSlices';
+import type { ProgressListener } from '../../services/progress';
 import {
   findCurrencyMark,
   findMarkEvidence,

@@ -2,7 +2,7 @@ import type { EditContext } from '../../domain/household/changeSet';
 import type { AccountType } from '../../domain/household/entities';
 import type { Household } from '../../domain/household/household';
 import type { PickedFile } from '../../services/FileExchange';
-import { scaleProgress, type ProgressListener } from '../forEachInSlices';
+import { scaleProgress, type ProgressListener } from '../../services/progress';
 import {
   parseImportFile,
   type ParsedFile,

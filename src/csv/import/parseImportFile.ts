@@ -4,7 +4,8 @@ import {
   MAX_PERSON_NAME_LENGTH,
   MAX_TEXT_LENGTH,
 } from '../../domain/limits';
-import { forEachInSlices, type ProgressListener } from '../forEachInSlices';
+import { forEachInSlices } from '../../services/forEachInSlices';
+import type { ProgressListener } from '../../services/progress';
 import type { RowProblem, RowProblemCode } from './importProblems';
 import type { SourceHolding, SourcePerson } from './layouts/source';
 import {

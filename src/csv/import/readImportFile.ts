@@ -1,10 +1,7 @@
 import type { CalendarDate } from '../../domain/dates/calendarDate';
 import type { PickedFile } from '../../services/FileExchange';
-import {
-  forEachInSlices,
-  scaleProgress,
-  type ProgressListener,
-} from '../forEachInSlices';
+import { forEachInSlices } from '../../services/forEachInSlices';
+import { scaleProgress, type ProgressListener } from '../../services/progress';
 import { detectDateFormat, type DateFormat } from './detectDateFormat';
 import { detectNumberFormats, type NumberFormats } from './detectNumberFormats';
 import {

@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import { yieldToEventLoop } from '../../services/yieldToEventLoop';
-import type { ProgressListener } from '../forEachInSlices';
+import type { ProgressListener } from '../../services/progress';
 import { isDateLike } from './cells/dateCells';
 import { isNumberCell } from './cells/numberCells';
 import { ImportFileError, MAX_ROW_COUNT } from './importProblems';

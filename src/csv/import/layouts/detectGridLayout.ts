@@ -1,4 +1,4 @@
-import { forEachInSlices } from '../../forEachInSlices';
+import { forEachInSlices } from '../../../services/forEachInSlices';
 import { isDateLike, isSerialNumber, isYear } from '../cells/dateCells';
 import { isBlankNumberCell, isNumberCell } from '../cells/numberCells';
 import { ImportFileError } from '../importProblems';

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../../../domain/dates/calendarDate';
 import { toCents, type Cents } from '../../../domain/numbers/money';
-import { forEachInSlices } from '../../forEachInSlices';
+import { forEachInSlices } from '../../../services/forEachInSlices';
 import { isDerivedName } from '../names';
 import type { ParsedHolding } from '../parseImportFile';
 

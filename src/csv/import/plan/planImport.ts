@@ -15,7 +15,8 @@ import {
   type Household,
 } from '../../../domain/household/household';
 import type { Cents } from '../../../domain/numbers/money';
-import { forEachInSlices, type ProgressListener } from '../../forEachInSlices';
+import { forEachInSlices } from '../../../services/forEachInSlices';
+import type { ProgressListener } from '../../../services/progress';
 import { sortProblems, type RowProblem } from '../importProblems';
 import type { ParsedFile } from '../parseImportFile';
 import type { PlanContext } from './holdingTarget';
