@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { Keyboard } from 'react-native';
+import { AccountTypePicker } from '../../components/AccountTypePicker/AccountTypePicker';
 import { Button } from '../../components/Button/Button';
 import { FormTextField } from '../../components/Field/formFields';
 import { IconButton } from '../../components/IconButton/IconButton';
@@ -25,7 +26,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { commitEdit } from '../../store/household/commitEdit';
 import { selectHousehold } from '../../store/selectors';
 import { accountFormSchema } from './accountFormSchema';
-import { AccountTypePicker } from './AccountTypePicker';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 const EXAMPLE_NAMES: Record<AccountType, string> = {

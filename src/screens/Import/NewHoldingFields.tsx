@@ -1,3 +1,4 @@
+import { AccountTypePicker } from '../../components/AccountTypePicker/AccountTypePicker';
 import { PickerField } from '../../components/Field/PickerField';
 import { OwnerPicker } from '../../components/Owner/OwnerPicker';
 import { SwitchRow } from '../../components/Row/SwitchRow';
@@ -9,7 +10,6 @@ import {
   type AccountType,
   type Person,
 } from '../../domain/household/entities';
-import { AccountTypePicker } from '../AccountEditor/AccountTypePicker';
 
 interface NewHoldingFieldsProps {
   target: HoldingTarget;

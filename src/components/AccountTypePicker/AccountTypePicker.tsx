@@ -1,8 +1,4 @@
 import { useWindowDimensions, View } from 'react-native';
-import { AccountTypeTile } from '../../components/AccountTypeTile/AccountTypeTile';
-import { AppText } from '../../components/AppText/AppText';
-import { Field } from '../../components/Field/Field';
-import { Touchable } from '../../components/Touchable/Touchable';
 import { ACCOUNT_TYPE_LABELS } from '../../domain/formatting/textFormatters';
 import {
   ACCOUNT_TYPES,
@@ -11,6 +7,10 @@ import {
 import { ACCOUNT_TYPE_TINTS, applyOpacity } from '../../styles/theme';
 import { RADIUS, SPACING } from '../../styles/tokens';
 import { createStylesHook, useTheme } from '../../styles/useTheme';
+import { AccountTypeTile } from '../AccountTypeTile/AccountTypeTile';
+import { AppText } from '../AppText/AppText';
+import { Field } from '../Field/Field';
+import { Touchable } from '../Touchable/Touchable';
 
 /** Above this text scale, four labels no longer fit in a row. */
 const MAX_FOUR_COLUMN_FONT_SCALE = 1.15;
