@@ -51,3 +51,6 @@ export const TYPOGRAPHY = {
 export type TextVariant = keyof typeof TYPOGRAPHY;
 
 export const MAX_FONT_SCALE = 2;
+
+/** Titles and buttons grow less, since they stay in view above or below a form. */
+export const MAX_HEADLINE_FONT_SCALE = 1.5;

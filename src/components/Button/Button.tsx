@@ -6,6 +6,7 @@ import {
 } from 'react-native';
 import { useSingleFlight, type Action } from '../../hooks/useSingleFlight';
 import type { ThemeColor } from '../../styles/theme';
+import { MAX_HEADLINE_FONT_SCALE } from '../../styles/tokens';
 import { useTheme } from '../../styles/useTheme';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -71,6 +72,7 @@ export function Button({
           variant={isPill ? 'bodyStrong' : 'button'}
           color={color}
           align="center"
+          maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
           style={styles.label}>
           {label}
         </AppText>

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { ThemeColor } from '../../styles/theme';
 import { AppText } from '../AppText/AppText';
 import { Icon, type IconName } from '../Icon/Icon';
@@ -41,6 +41,8 @@ export function RowContent({
   trailing,
 }: RowContentProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
+  const minTitleWidth = title.length > LONG_TITLE_LENGTH ? 148 : 88;
   return (
     <>
       {icon && (
@@ -50,11 +52,7 @@ export function RowContent({
       )}
       {leading}
       <View style={styles.body}>
-        <View
-          style={[
-            styles.titles,
-            title.length > LONG_TITLE_LENGTH && styles.longTitles,
-          ]}>
+        <View style={[styles.titles, { flexBasis: minTitleWidth * fontScale }]}>
           <AppText variant="row" color={titleColor}>
             {title}
           </AppText>

@@ -22,8 +22,7 @@ export const useStyles = createStylesHook(({ colors, cardShadow }) => ({
     columnGap: SPACING.sm,
     rowGap: 2,
   },
-  titles: { flexGrow: 1, flexShrink: 1, flexBasis: 88, gap: 2 },
-  longTitles: { flexBasis: 148 },
+  titles: { flexGrow: 1, flexShrink: 1, gap: 2 },
   figures: {
     marginLeft: 'auto',
     flexShrink: 1,

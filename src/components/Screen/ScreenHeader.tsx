@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../../styles/tokens';
+import { MAX_HEADLINE_FONT_SCALE, SPACING } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { useStyles } from './styles';
@@ -47,7 +47,7 @@ export function ScreenHeader({
         variant="title"
         align="center"
         numberOfLines={2}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
         style={styles.headerTitle}>
         {title}
       </AppText>

@@ -4,6 +4,7 @@ import {
   Gesture,
   GestureDetector,
 } from 'react-native-gesture-handler';
+import { MAX_HEADLINE_FONT_SCALE } from '../../styles/tokens';
 import { AppText } from '../AppText/AppText';
 import { IconButton } from '../IconButton/IconButton';
 import { useStyles } from './styles';
@@ -34,6 +35,7 @@ export function SheetHeader({
             role="heading"
             variant="heading"
             numberOfLines={3}
+            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
             style={styles.title}>
             {title}
           </AppText>

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useAppSelector } from '../../hooks/useStore';
 import type { RouteParams } from '../../navigation/routes';
 import { selectSummary } from '../../store/figures/figureSelectors';
 import { SIZE, SPACING } from '../../styles/tokens';
 import { Button } from '../Button/Button';
+
+const LARGE_FONT_SCALE = 1.3;
 
 interface UpdateValuesRowProps {
   scope: RouteParams['UpdateValues'];
@@ -16,6 +18,7 @@ interface UpdateValuesRowProps {
 /** The row under a total. It has an Update button while a holding is open. */
 export function UpdateValuesRow({ scope, children }: UpdateValuesRowProps) {
   const navigation = useNavigation();
+  const isTextLarge = useWindowDimensions().fontScale > LARGE_FONT_SCALE;
   const { openHoldingCount, closedHoldingCount } = useAppSelector(state =>
     selectSummary(state, scope),
   );
@@ -23,7 +26,7 @@ export function UpdateValuesRow({ scope, children }: UpdateValuesRowProps) {
     return null;
   }
   return (
-    <View style={styles.row}>
+    <View style={[styles.row, isTextLarge && styles.wrappingRow]}>
       {children}
       {openHoldingCount > 0 && (
         <Button
@@ -47,5 +50,6 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     marginTop: SPACING.xs,
   },
+  wrappingRow: { flexWrap: 'wrap' },
   button: { marginLeft: 'auto' },
 });

@@ -15,7 +15,7 @@ import { useServices } from '../../hooks/useServices';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { completeFirstRun } from '../../store/settings/updateSettings';
-import { SPACING } from '../../styles/tokens';
+import { MAX_HEADLINE_FONT_SCALE, SPACING } from '../../styles/tokens';
 import { styles } from './styles';
 
 const SHORT_SCREEN_HEIGHT = 700;
@@ -75,7 +75,7 @@ export function FirstRunScreen({ navigation }: ScreenProps<'FirstRun'>) {
           <AppText
             role="heading"
             variant={isShortScreen ? 'heading' : 'display'}
-            maxFontSizeMultiplier={1.3}
+            maxFontSizeMultiplier={MAX_HEADLINE_FONT_SCALE}
             style={!isShortScreen && styles.headline}>
             Everything you own, in&nbsp;one picture.
           </AppText>
