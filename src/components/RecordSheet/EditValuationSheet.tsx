@@ -1,15 +1,14 @@
 import { createValuationEditSchema } from '../../domain/forms/holdingSchemas';
-import {
-  getValuationEditFacts,
-  planValuationEdit,
-  type ValuationEditInput,
-} from '../../domain/holdings/planValuationEdit';
+import { planValuationEdit } from '../../domain/holdings/planValuationEdit';
 import {
   isAnswerMissing,
   toTradeAmount,
 } from '../../domain/holdings/unitChange';
+import {
+  getValuationEditFacts,
+  type ValuationEditInput,
+} from '../../domain/holdings/valuationEditFacts';
 import type { Valuation } from '../../domain/household/entities';
-import { toCents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
 import {
   useHoldingSnapshot,
@@ -51,13 +50,17 @@ export function EditValuationSheet({
       ...toMeasurementValues(formatters, storedPriceOrValue, valuation.units),
     },
   );
-  const { trade, tradeAmount, laterUnitsQuestion, correctableContribution } =
+  const { trade, tradeAmount, laterUnitsQuestion, contributionCorrection } =
     getValuationEditFacts(snapshot.household, {
       valuation,
       date: validFields.date ?? valuation.date,
       priceOrValue: validFields.priceOrValue ?? storedPriceOrValue,
       units: validFields.units,
     });
+  const movesCashFlows =
+    snapshot.kind === 'investment' &&
+    validFields.date !== valuation.date &&
+    snapshot.history.cashFlows.some(({ date }) => date === valuation.date);
   const input: ValuationEditInput | undefined = values && {
     ...values,
     valuation,
@@ -79,14 +82,19 @@ export function EditValuationSheet({
       )}
       savedMessage="Value saved"
       onClose={onClose}>
-      <FormDateField control={form.control} name="date" label="Date" />
+      <FormDateField
+        control={form.control}
+        name="date"
+        label="Date"
+        hint={movesCashFlows ? 'That day’s payments move with it.' : undefined}
+      />
       <MeasurementFields hasUnits={hasUnits} kind={snapshot.kind} />
       {trade && <TradeAmountField trade={trade} suggestion={tradeAmount} />}
-      {correctableContribution && snapshot.kind === 'investment' && (
+      {contributionCorrection && snapshot.kind === 'investment' && (
         <SuggestedSwitch
           name="correctsInitialContribution"
           title="Correct the initial contribution too"
-          subtitle={`It was ${formatters.formatMoney(toCents(correctableContribution.amount))}, the same as this value.`}
+          subtitle={`From ${formatters.formatMoney(contributionCorrection.oldAmount)} to ${formatters.formatMoney(contributionCorrection.newAmount)}, so that the correction is not gain or loss.`}
           suggestion
         />
       )}

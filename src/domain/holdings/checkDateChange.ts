@@ -4,8 +4,8 @@ import type { Refusal } from './refusal';
 import { getUnitChange } from './unitChange';
 
 /**
- * A valuation may move past others, unless that changes which one is first or
- * which one records a trade: the dates of cash flows depend on both.
+ * A valuation may move past others, unless that changes which one is first,
+ * which one records a trade, or from which one on the units are known.
  */
 export function checkDateChange(
   { valuations }: HoldingHistory,
@@ -26,6 +26,7 @@ export function checkDateChange(
     return (
       isPassed &&
       (!previous ||
+        (other.units === null) !== (original.units === null) ||
         [previous, original, edited].some(({ units }) =>
           getUnitChange(units, other.units),
         ))

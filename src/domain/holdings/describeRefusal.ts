@@ -19,6 +19,8 @@ export function describeRefusal(
       return `This value can’t move past the one of ${dateText}. Delete it and add it again on the right date.`;
     case 'beforeLatestRecord':
       return `Choose ${dateText} or later: that is the date of the latest record.`;
+    case 'futureRecord':
+      return `Its latest record is dated ${dateText}, after today. Change that date first, or close it then.`;
     case 'negativeUnits':
       return `That would sell more units than were held on ${dateText}.`;
     case 'negativeValue':

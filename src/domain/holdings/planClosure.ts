@@ -72,6 +72,9 @@ export function planHoldingClosure(
   const { holdingId, date } = input;
   const history = getHistory(household, holdingId);
   const latestRecordDate = getLatestRecordDate(history);
+  if (latestRecordDate > context.today) {
+    return { reason: 'futureRecord', date: latestRecordDate };
+  }
   if (date < latestRecordDate) {
     return { reason: 'beforeLatestRecord', date: latestRecordDate };
   }

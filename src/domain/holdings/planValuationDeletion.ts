@@ -5,7 +5,8 @@ import {
   type Household,
 } from '../household/household';
 import { checkAmounts } from './checkAmounts';
-import { findRecordedTrade } from './recordedTrade';
+import { ESTIMATED_NOTE } from './earlierHistory';
+import { canPayForChange, findRecordedTrade } from './recordedTrade';
 import {
   calculateValueChange,
   findValuationBefore,
@@ -46,11 +47,15 @@ export function getValuationDeletionFacts(
   const cashFlows = getCashFlowsOn(history, valuation.date);
   const isCauseOfLatestValue =
     getValuationsAfter(history, valuation.date).length === 0 &&
-    sumCashFlows(cashFlows) === calculateValueChange(history, valuation);
+    (sumCashFlows(cashFlows) === calculateValueChange(history, valuation) ||
+      cashFlows.some(({ note }) => note === ESTIMATED_NOTE));
+  const change = getUnitChange(previous?.units, valuation.units);
+  const hasTrade =
+    findRecordedTrade(history, valuation) !== null ||
+    cashFlows.some(cashFlow => change && canPayForChange(cashFlow, change));
   return {
     cashFlows,
-    suggestsDeletingCashFlows:
-      isCauseOfLatestValue || findRecordedTrade(history, valuation) !== null,
+    suggestsDeletingCashFlows: isCauseOfLatestValue || hasTrade,
     laterUnitsQuestion: getLaterUnitsQuestion(
       history,
       valuation.date,

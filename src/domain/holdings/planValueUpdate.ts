@@ -2,7 +2,12 @@ import type { CalendarDate } from '../dates/calendarDate';
 import { findRowAsOf } from '../figures/datedRows';
 import { mergeChangeSets, type EditContext } from '../household/changeSet';
 import type { Valuation } from '../household/entities';
-import { getById, getHistory, type Household } from '../household/household';
+import {
+  getById,
+  getHistory,
+  type HoldingHistory,
+  type Household,
+} from '../household/household';
 import { toCents, type Cents, type DecimalString } from '../numbers/money';
 import { checkAmounts } from './checkAmounts';
 import {
@@ -11,10 +16,13 @@ import {
   type EarlierHistoryFacts,
   type TotalPaidIn,
 } from './earlierHistory';
+import { planEstimateSplit } from './estimates';
+import { findRecordedTrade } from './recordedTrade';
 import {
   buildCashFlows,
   buildValuation,
   createMeasurement,
+  findInitialContribution,
   findValuationOn,
 } from './records';
 import { checkRecordDate, type EditResult } from './refusal';
@@ -81,6 +89,17 @@ export function getValueUpdateFacts(
   };
 }
 
+/** True when a cash flow was derived from `valuation`, so that a typo is in both. */
+export function hasDerivedCashFlow(
+  history: HoldingHistory,
+  valuation: Valuation,
+): boolean {
+  const contribution = findInitialContribution(history);
+  return contribution?.date === valuation.date
+    ? toCents(contribution.amount) === toCents(valuation.value)
+    : findRecordedTrade(history, valuation) !== null;
+}
+
 /** Detects a likely typing error: a value that more than halves or doubles. */
 export function detectLargeChange(
   previous: Pick<Valuation, 'value'> | undefined,
@@ -136,6 +155,10 @@ export function planValueUpdate(
         input.totalPaidIn,
         context,
       ),
+      // Units that later valuations lacked are not part of any estimate.
+      laterValuations.length === 0
+        ? planEstimateSplit(history, valuation, amount, context)
+        : {},
     ]),
   );
 }

@@ -7,16 +7,30 @@ import {
   findValuationOn,
   getCashFlowsOn,
 } from './records';
-import { getUnitChange, type UnitChange } from './unitChange';
+import {
+  calculateTradeAmount,
+  getUnitChange,
+  type UnitChange,
+} from './unitChange';
 
 interface RecordedTrade {
   readonly change: UnitChange;
-  readonly cashFlows: readonly CashFlow[];
+  readonly cashFlow: CashFlow;
+}
+
+/** True when `cashFlow` was entered, not estimated, in the direction of `change`. */
+export function canPayForChange(
+  { amount, note }: CashFlow,
+  { isIncrease }: UnitChange,
+): boolean {
+  const isPaidIn = toCents(amount) > 0n;
+  return note !== ESTIMATED_NOTE && isPaidIn === isIncrease;
 }
 
 /**
- * Returns the unit change of `valuation` with the cash flows that paid for it:
- * those of its date and direction. Returns null when either is missing.
+ * Returns the unit change of `valuation` with the one cash flow that paid for
+ * it: the one of difference × price, or else the only one of its date. Returns
+ * null for several trades on one date, whose unit counts are not stored.
  */
 export function findRecordedTrade(
   history: HoldingHistory,
@@ -27,11 +41,14 @@ export function findRecordedTrade(
   if (!change) {
     return null;
   }
-  const cashFlows = getCashFlowsOn(history, valuation.date).filter(
-    ({ amount, note }) =>
-      note !== ESTIMATED_NOTE && toCents(amount) > 0n === change.isIncrease,
-  );
-  return cashFlows.length > 0 ? { change, cashFlows } : null;
+  const cashFlows = getCashFlowsOn(history, valuation.date);
+  const tradeAmount = calculateTradeAmount(change, valuation.price ?? '0');
+  const cashFlow =
+    cashFlows.find(({ amount }) => toCents(amount) === tradeAmount) ??
+    cashFlows.find(
+      row => cashFlows.length === 1 && canPayForChange(row, change),
+    );
+  return cashFlow ? { change, cashFlow } : null;
 }
 
 /** Returns the unit change that `cashFlow` alone paid for, if there is one. */
@@ -41,7 +58,5 @@ export function findCashFlowUnitChange(
 ): UnitChange | null {
   const valuation = findValuationOn(history, cashFlow.date);
   const trade = valuation && findRecordedTrade(history, valuation);
-  return trade?.cashFlows.every(({ id }) => id === cashFlow.id)
-    ? trade.change
-    : null;
+  return trade?.cashFlow.id === cashFlow.id ? trade.change : null;
 }

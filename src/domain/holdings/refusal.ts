@@ -8,6 +8,7 @@ export type RefusalReason =
   | 'duplicateDate'
   | 'reorderedValuation'
   | 'beforeLatestRecord'
+  | 'futureRecord'
   | 'negativeUnits'
   | 'negativeValue'
   | 'valueTooLarge'

@@ -9,6 +9,7 @@ import {
 } from '../numbers/money';
 import {
   createMeasurement,
+  getCashFlowsOn,
   getValuationsAfter,
   toCashFlowAmount,
 } from './records';
@@ -26,7 +27,7 @@ export interface LaterUnitsQuestion {
   readonly change: UnitChange;
   readonly valuations: readonly Valuation[];
   readonly nextValuation: Valuation;
-  /** Null when the next valuation has neither the old nor the new count. */
+  /** Null when the records do not show whether they include the change. */
   readonly suggestedAnswer: boolean | null;
 }
 
@@ -75,13 +76,18 @@ export function calculateTradeAmount(
 }
 
 function suggestAnswer(
-  { units }: Valuation,
+  history: HoldingHistory,
+  { date, units }: Valuation,
   { oldUnits, newUnits }: UnitChange,
 ): boolean | null {
   if (!getUnitChange(units, oldUnits)) {
     return true;
   }
-  return getUnitChange(units, newUnits) ? null : false;
+  // With a cash flow, the new count can come from a second trade of equal size.
+  const includesChange =
+    !getUnitChange(units, newUnits) &&
+    getCashFlowsOn(history, date).length === 0;
+  return includesChange ? false : null;
 }
 
 export function getLaterUnitsQuestion(
@@ -96,7 +102,7 @@ export function getLaterUnitsQuestion(
   if (!change || !nextValuation) {
     return null;
   }
-  const suggestedAnswer = suggestAnswer(nextValuation, change);
+  const suggestedAnswer = suggestAnswer(history, nextValuation, change);
   return { change, valuations, nextValuation, suggestedAnswer };
 }
 

@@ -24,11 +24,13 @@ const EXPLANATIONS: Record<HoldingKind, string> = {
 
 export function CloseHoldingSheet({ holdingId, onClose }: HoldingSheetProps) {
   const schemaContext = useSchemaContext();
+  const { today } = schemaContext;
   const snapshot = useHoldingSnapshot(holdingId);
   const { form, values } = useLiveForm(createClosureSchema(schemaContext), {
-    date: schemaContext.today,
+    date: today,
   });
   const input = values && { ...values, holdingId };
+  const latestRecordDate = getLatestRecordDate(snapshot.history);
 
   return (
     <HoldingEditSheet
@@ -47,14 +49,15 @@ export function CloseHoldingSheet({ holdingId, onClose }: HoldingSheetProps) {
         control={form.control}
         name="date"
         label="Date"
-        minimumDate={getLatestRecordDate(snapshot.history)}
+        // A restored record can be dated after today, the picker's maximum.
+        minimumDate={latestRecordDate < today ? latestRecordDate : today}
       />
       {snapshot.kind === 'investment' && (
         <SuggestedNumberField
           name="proceeds"
           kind="money"
           label="Proceeds"
-          hint="What you received. It is recorded as money taken out."
+          hint="What you received. Remember to update the account it went to."
           suggestion={snapshot.history.valuations.at(-1)?.value}
         />
       )}

@@ -53,6 +53,17 @@ test('refuses a closing date before the latest cash flow', () => {
   expect(result).toEqual({ reason: 'beforeLatestRecord', date: '2026-05-01' });
 });
 
+test('refuses to close a holding with a restored record after today', () => {
+  const household = createHousehold({
+    valuations: { '2026-01-15': '100', '2027-01-12': '110' },
+  });
+
+  expect(runPlan(planHoldingClosure, household, {})).toEqual({
+    reason: 'futureRecord',
+    date: '2027-01-12',
+  });
+});
+
 test('closes the holdings of an account at their current values', () => {
   const changes = planAccountClosure(
     deposit,

@@ -1,4 +1,6 @@
+import { planCashFlowCreation } from '../../../src/domain/holdings/planCashFlow';
 import { planValuationEdit } from '../../../src/domain/holdings/planValuationEdit';
+import { planValueUpdate } from '../../../src/domain/holdings/planValueUpdate';
 import {
   applyPlan,
   createHousehold,
@@ -67,10 +69,50 @@ describe('the first valuation', () => {
     expect(listCashFlows(household)).toEqual([['2026-01-15', '250.00']]);
   });
 
+  test('corrects the initial contribution beside a purchase of the same date', () => {
+    const topped = createHousehold({
+      valuations: { '2026-01-15': ['20', '25'] },
+      initialContribution: '250.00',
+      cashFlows: { '2026-01-15': '250.00' },
+    });
+
+    const household = applyEdit(topped, '2026-01-15', { units: '18' });
+
+    expect(getFigures(household)).toEqual({ value: '450.00', gain: '0.00' });
+  });
+
   test('takes the initial contribution to its new date', () => {
     const household = applyEdit(mistyped, '2026-01-15', { date: '2025-05-01' });
 
     expect(listCashFlows(household)).toEqual([['2025-05-01', '2500.00']]);
+  });
+});
+
+describe('two trades on one date', () => {
+  // 10 units were bought and 4 sold, all at 25.
+  const traded = applyPlan(
+    planValueUpdate,
+    createHousehold({
+      valuations: { '2026-01-15': ['10', '25'], '2026-02-15': ['20', '25'] },
+      cashFlows: { '2026-02-15': '250.00' },
+    }),
+    { date: '2026-02-15', priceOrValue: '25', units: '16' },
+  );
+
+  test('keep the gain when the units are corrected', () => {
+    const household = applyEdit(traded, '2026-02-15', { units: '17' });
+
+    expect(getFigures(household)).toEqual({ value: '425.00', gain: '0.00' });
+  });
+
+  test('both move to the new date', () => {
+    const household = applyEdit(traded, '2026-02-15', { date: '2026-02-01' });
+
+    expect(listCashFlows(household).map(([date]) => date)).toEqual([
+      '2026-01-15',
+      '2026-02-01',
+      '2026-02-01',
+    ]);
   });
 });
 
@@ -115,6 +157,17 @@ describe('a purchase', () => {
     expect(listCashFlows(household).slice(1)).toEqual([
       ['2026-02-15', '259.00'],
     ]);
+  });
+
+  test('leaves a fee of the same date as it is', () => {
+    const withFee = applyPlan(planCashFlowCreation, purchased, {
+      date: '2026-02-15',
+      amount: 9_00n,
+    });
+
+    const household = applyEdit(withFee, '2026-02-15', { units: '12' });
+
+    expect(getFigures(household).gain).toBe('-9.00');
   });
 
   test('loses its cash flow when the units return to the previous count', () => {
@@ -181,5 +234,20 @@ test('edits imported history without units as a value', () => {
     units: null,
     price: null,
     value: '210.00',
+  });
+});
+
+test('refuses to move imported history past the first unit count', () => {
+  const imported = createHousehold({
+    valuations: {
+      '2024-01-15': '150',
+      '2025-01-15': '200',
+      '2026-01-15': ['10', '25'],
+    },
+  });
+  const edit = createEdit(imported, '2025-01-15', { date: '2026-06-15' });
+
+  expect(runPlan(planValuationEdit, imported, edit)).toMatchObject({
+    reason: 'reorderedValuation',
   });
 });

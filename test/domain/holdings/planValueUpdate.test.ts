@@ -132,6 +132,15 @@ describe('a back-dated unit change', () => {
     },
   );
 
+  test('suggests nothing when the next count comes from an equal purchase', () => {
+    const facts = runPlan(getValueUpdateFacts, withMarchPurchase, {
+      ...purchase,
+      units: '15',
+    });
+
+    expect(facts.laterUnitsQuestion.suggestedAnswer).toBeNull();
+  });
+
   test('is refused when a later count would be negative', () => {
     const household = createHousehold({
       valuations: { '2026-01-15': ['10', '25'], '2026-03-15': ['3', '25'] },
