@@ -89,6 +89,9 @@ test('editor', async ({ preview, capture }) => {
   await preview.press('Save');
   await preview.press(/^US total market, /);
   await capture('detail-new');
+  await preview.press('Update value');
+  await capture('update-first-day');
+  await preview.press('Close');
   await preview.press('Edit holding');
   await capture('editor-existing');
   await preview.press(/^Account, /);
@@ -107,6 +110,13 @@ for (const [name, options] of Object.entries({ cash: balance, loan })) {
     await capture(`editor-${name}`);
   });
 }
+
+test('cash switch', async ({ preview, capture }) => {
+  await openHolding(preview, balance);
+  await preview.press('Edit holding');
+  await preview.press(/^Everyday cash/);
+  await capture('editor-cash-switch');
+});
 
 test('units', async ({ preview, capture }) => {
   await openHolding(preview, fund);

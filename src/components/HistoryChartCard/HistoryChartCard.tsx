@@ -1,5 +1,8 @@
 import { useMemo, useState } from 'react';
-import { filterChartPoints } from '../../domain/figures/chartPoints';
+import {
+  filterChartPoints,
+  type ChartPoint,
+} from '../../domain/figures/chartPoints';
 import type { Summary } from '../../domain/figures/summary';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useAppSelector } from '../../hooks/useStore';
@@ -25,11 +28,28 @@ function getBaselineLabel({ hasInvestments, hasCash, hasLoans }: Summary) {
   return hasCash || hasLoans ? 'Without gain' : 'Paid in';
 }
 
+function negateChartPoints(points: readonly ChartPoint[]): ChartPoint[] {
+  return points.map(({ date, total, totalExcludingGain }) => ({
+    date,
+    total: -total,
+    totalExcludingGain: -totalExcludingGain,
+  }));
+}
+
+interface HistoryChartCardProps {
+  scope: Scope;
+  /** Draws the scope, a loan, as the positive amount owed. */
+  showsAmountOwed?: boolean;
+}
+
 /**
  * The value of `scope` over time, as wide as the screen's content. Renders
  * nothing when the scope has no valuation.
  */
-export function HistoryChartCard({ scope }: { scope: Scope }) {
+export function HistoryChartCard({
+  scope,
+  showsAmountOwed = false,
+}: HistoryChartCardProps) {
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
   const period = useAppSelector(selectTimeRange);
@@ -39,11 +59,12 @@ export function HistoryChartCard({ scope }: { scope: Scope }) {
     hasLine ? getBaselineLabel(selectSummary(state, scope)) : null,
   );
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
-  const points = useMemo(
-    () => filterChartPoints(allPoints, period, today),
-    [allPoints, period, today],
-  );
+  const points = useMemo(() => {
+    const pointsInRange = filterChartPoints(allPoints, period, today);
+    return showsAmountOwed ? negateChartPoints(pointsInRange) : pointsInRange;
+  }, [allPoints, period, today, showsAmountOwed]);
 
+  const subject = showsAmountOwed ? 'Amount owed' : 'Value';
   const first = points[0];
   const last = points.at(-1);
   if (!first || !last) {
@@ -61,7 +82,11 @@ export function HistoryChartCard({ scope }: { scope: Scope }) {
         points={points}
         range={{ start: first.date, end: last.date }}
         hasBaseline={baselineLabel !== null}
-        label={describeChart({ first, last }, baselineLabel, formatters)}
+        label={describeChart(
+          { first, last },
+          { subject, baselineLabel },
+          formatters,
+        )}
         selectedIndex={selectedIndex}
         onSelect={setSelectedIndex}
       />

@@ -11,10 +11,10 @@ function describeTrend(first: ChartPoint, last: ChartPoint): string {
 /** Returns what a screen reader says in place of the chart. `last` is today. */
 export function describeChart(
   { first, last }: { first: ChartPoint; last: ChartPoint },
-  baselineLabel: string | null,
+  { subject, baselineLabel }: { subject: string; baselineLabel: string | null },
   { formatMoney, formatDate, areAmountsHidden }: Formatters,
 ): string {
-  const sentences = ['Value over time'];
+  const sentences = [`${subject} over time`];
   if (first !== last) {
     const startDate = formatDate(first.date);
     sentences.push(

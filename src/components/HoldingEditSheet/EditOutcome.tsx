@@ -15,14 +15,14 @@ interface EditOutcomeProps {
   snapshot: HoldingSnapshot;
   /** Undefined while the form is incomplete. */
   result: EditResult | undefined;
-  hasUnansweredQuestion: boolean;
+  hasUnansweredQuestion?: boolean;
 }
 
 /** Today's value and gain after the edit, or the reason why it is refused. */
 export function EditOutcome({
   snapshot: { household, holding, kind },
   result,
-  hasUnansweredQuestion,
+  hasUnansweredQuestion = false,
 }: EditOutcomeProps) {
   const styles = useStyles();
   const { formatDate, formatMoney, formatSignedMoney } = useFormatters();

@@ -3,7 +3,12 @@ import type {
   UnitChange,
 } from '../../domain/holdings/unitChange';
 import type { Valuation } from '../../domain/household/entities';
-import { toCents, type DecimalString } from '../../domain/numbers/money';
+import {
+  getAbsoluteCents,
+  toCents,
+  type Cents,
+  type DecimalString,
+} from '../../domain/numbers/money';
 import type { Formatters } from '../../hooks/useFormatters';
 
 /** `10 units`, `1 unit`, or `10 new units` with `adjective`. */
@@ -61,4 +66,19 @@ export function describeLargeChange(
   const comparison =
     change === 'doubled' ? 'more than double' : 'less than half of';
   return `That is ${comparison} the previous ${formatMoney(toCents(previous.value))}. Check it for a typo.`;
+}
+
+export function describeReplacement(
+  { formatMoney }: Formatters,
+  replaced: Valuation,
+): string {
+  return `Replaces that day’s value of ${formatMoney(toCents(replaced.value))}.`;
+}
+
+/** `change` is the effect on the total, which is positive for a repayment. */
+export function describeLoanChange(
+  { formatMoney }: Formatters,
+  change: Cents,
+): string {
+  return `${formatMoney(getAbsoluteCents(change))} ${change < 0n ? 'more' : 'less'} owed`;
 }

@@ -61,7 +61,10 @@ export const HoldingContent = memo(function HoldingContentView({
           )}
         </View>
       )}
-      <HistoryChartCard scope={{ holdingId: id }} />
+      <HistoryChartCard
+        scope={{ holdingId: id }}
+        showsAmountOwed={figures.kind === 'loan'}
+      />
       <HoldingFacts figures={figures} />
       <RecentRecords
         figures={figures}

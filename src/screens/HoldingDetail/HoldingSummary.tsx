@@ -1,7 +1,10 @@
 import { View } from 'react-native';
 import { AppText } from '../../components/AppText/AppText';
 import { Badge } from '../../components/Badge/Badge';
-import { describeUnitCount } from '../../components/HoldingFields/editTexts';
+import {
+  describeLoanChange,
+  describeUnitCount,
+} from '../../components/HoldingFields/editTexts';
 import { OwnerChip } from '../../components/Owner/OwnerChip';
 import { TintedSummary } from '../../components/TintedHeader/TintedSummary';
 import { TotalAmount } from '../../components/TotalAmount/TotalAmount';
@@ -47,7 +50,12 @@ export function HoldingSummary({ figures }: HoldingSummaryProps) {
   const { gain, gainPercent } = useAppSelector(state =>
     selectSummary(state, scope),
   );
-  const change = useAppSelector(state => selectTotalChange(state, scope));
+  const change = useAppSelector(state =>
+    holding.archived ? null : selectTotalChange(state, scope),
+  );
+  const sinceText = change
+    ? `since ${formatters.formatShortDate(change.previousDate)}`
+    : '';
 
   return (
     <TintedSummary accountType={account.type}>
@@ -71,10 +79,13 @@ export function HoldingSummary({ figures }: HoldingSummaryProps) {
             caption={`gain, ${formatters.formatSignedPercent(gainPercent)}`}
           />
         )}
-        {kind !== 'investment' && change && !holding.archived && (
-          <TrendPill
-            amount={change.amount}
-            caption={`${kind === 'loan' && change.amount > 0n ? 'repaid ' : ''}since ${formatters.formatShortDate(change.previousDate)}`}
+        {kind === 'cash' && change && (
+          <TrendPill amount={change.amount} caption={sinceText} />
+        )}
+        {kind === 'loan' && change && (
+          <Badge
+            tone={change.amount < 0n ? 'negative' : 'positive'}
+            label={`${describeLoanChange(formatters, change.amount)} ${sinceText}`}
           />
         )}
         {isStale && latestValuation && (

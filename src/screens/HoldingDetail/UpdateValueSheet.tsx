@@ -1,5 +1,6 @@
 import { DateField } from '../../components/Field/DateField';
 import { HoldingEditSheet } from '../../components/HoldingEditSheet/HoldingEditSheet';
+import { describeReplacement } from '../../components/HoldingFields/editTexts';
 import {
   MeasurementFields,
   toMeasurementValues,
@@ -12,6 +13,7 @@ import type { CalendarDate } from '../../domain/dates/calendarDate';
 import { createValueUpdateSchema } from '../../domain/forms/holdingSchemas';
 import {
   getValueUpdateFacts,
+  hasDerivedCashFlow,
   planValueUpdate,
   type ValueUpdateInput,
 } from '../../domain/holdings/planValueUpdate';
@@ -73,6 +75,17 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
     totalPaidIn: values.isAllGrowth ? 'allGrowth' : values.totalPaidIn,
   };
 
+  function getDateHint() {
+    if (!replacedValuation) {
+      return undefined;
+    }
+    const hint = describeReplacement(formatters, replacedValuation);
+    return snapshot.kind === 'investment' &&
+      hasDerivedCashFlow(snapshot.history, replacedValuation)
+      ? `${hint} To fix a typo in it, use Value history.`
+      : hint;
+  }
+
   function handleDateChange(newDate: CalendarDate) {
     const prefilledValues = getPrefilledValues(newDate);
     for (const name of ['priceOrValue', 'units'] as const) {
@@ -103,10 +116,7 @@ export function UpdateValueSheet({ holdingId, onClose }: HoldingSheetProps) {
         value={date}
         onChange={handleDateChange}
         error={form.formState.errors.date?.message}
-        hint={
-          replacedValuation &&
-          `Replaces that day’s value of ${formatters.formatMoney(toCents(replacedValuation.value))}.`
-        }
+        hint={getDateHint()}
       />
       <MeasurementFields
         hasUnits={hasUnits}

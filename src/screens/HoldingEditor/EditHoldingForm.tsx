@@ -3,8 +3,10 @@ import { Keyboard } from 'react-native';
 import { AccountTypeTile } from '../../components/AccountTypeTile/AccountTypeTile';
 import { RowGroup } from '../../components/Card/RowGroup';
 import { PickerField } from '../../components/Field/PickerField';
+import { EditOutcome } from '../../components/HoldingEditSheet/EditOutcome';
 import { OptionRow } from '../../components/Row/OptionRow';
 import { Sheet } from '../../components/Sheet/Sheet';
+import { getHoldingKind } from '../../domain/figures/holdingKind';
 import { holdingDetailsSchema } from '../../domain/forms/holdingSchemas';
 import {
   canBeCashBalance,
@@ -36,6 +38,10 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
   const [isChoosingAccount, setIsChoosingAccount] = useState(false);
   const accounts = getCompatibleAccounts(snapshot.household, accountId);
   const account = getById(accounts, form.watch('accountId'));
+  const edited = {
+    ...snapshot.holding,
+    isCashBalance: form.watch('isCashBalance'),
+  };
 
   function handleAccountFieldPress() {
     Keyboard.dismiss();
@@ -61,6 +67,14 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
                 : `Moved to ${account.name}`,
             canUndo: true,
           },
+        )
+      }
+      outcome={
+        edited.isCashBalance !== isCashBalance && (
+          <EditOutcome
+            snapshot={{ ...snapshot, kind: getHoldingKind(edited, account) }}
+            result={planHoldingEdit(snapshot.household, holdingId, edited)}
+          />
         )
       }
       sheet={

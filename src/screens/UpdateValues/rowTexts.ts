@@ -1,5 +1,7 @@
 import {
   describeLargeChange,
+  describeLoanChange,
+  describeReplacement,
   describeUnitCount,
 } from '../../components/HoldingFields/editTexts';
 import type {
@@ -9,7 +11,7 @@ import type {
 import type { DraftFacts } from '../../domain/bulkUpdate/draftFacts';
 import type { ValueDraft } from '../../domain/bulkUpdate/valueDraft';
 import type { HoldingFigures } from '../../domain/figures/holdingFigures';
-import { getAbsoluteCents, toCents } from '../../domain/numbers/money';
+import { getAbsoluteCents } from '../../domain/numbers/money';
 import type { Formatters } from '../../hooks/useFormatters';
 import { getSignColor, type ThemeColor } from '../../styles/theme';
 
@@ -46,8 +48,9 @@ function describeLastValuation(
 function describeChange(
   { kind }: HoldingFigures,
   { change, value }: ValidOutcome,
-  { formatMoney, formatSignedMoney }: Formatters,
+  formatters: Formatters,
 ): ColoredText {
+  const { formatMoney, formatSignedMoney } = formatters;
   if (change === null) {
     return { text: formatMoney(value), color: 'textSecondary' };
   }
@@ -56,7 +59,7 @@ function describeChange(
   }
   const text =
     kind === 'loan'
-      ? `${formatMoney(getAbsoluteCents(change))} ${change > 0n ? 'less' : 'more'} owed`
+      ? describeLoanChange(formatters, change)
       : formatSignedMoney(change);
   return { text, color: getSignColor(change) };
 }
@@ -109,9 +112,7 @@ export function listRowNotes(
     );
   }
   if (replacedValuation) {
-    addNote(
-      `Replaces that day’s value of ${formatMoney(toCents(replacedValuation.value))}.`,
-    );
+    addNote(describeReplacement(formatters, replacedValuation));
   }
   return notes;
 }

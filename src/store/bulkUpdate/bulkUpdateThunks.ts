@@ -1,13 +1,16 @@
 import type { HoldingListItem } from '../../domain/accounts/listOpenHoldingsByAccount';
 import { planBulkUpdate } from '../../domain/bulkUpdate/planBulkUpdate';
 import { findPriceRecipients } from '../../domain/bulkUpdate/valueDraft';
+import { findRowAsOf } from '../../domain/figures/datedRows';
 import { formatCount } from '../../domain/formatting/textFormatters';
 import { readNumberField } from '../../domain/forms/fieldSchemas';
 import type { Holding } from '../../domain/household/entities';
 import { commitEdit } from '../household/commitEdit';
+import { refreshToday } from '../session/refreshToday';
 import type { AppThunk } from '../types';
 import {
   selectActiveField,
+  selectBulkDate,
   selectBulkUpdateSummary,
   selectDraftEvaluation,
   selectIsRowExpanded,
@@ -28,9 +31,14 @@ export function enterPriceOrValue(
   text: string,
 ): AppThunk<void> {
   return (dispatch, getState, { services }) => {
+    const date = selectBulkDate(getState());
+    // A copy before a holding's first valuation would invent earlier history.
+    const candidates = items
+      .filter(({ figures }) => findRowAsOf(figures.valuations, date))
+      .map(({ figures }) => figures.holding);
     const recipients = findPriceRecipients(
       holding,
-      items.map(({ figures }) => figures.holding),
+      candidates,
       getState().bulkUpdate.drafts,
     );
     const patch = {
@@ -101,6 +109,8 @@ export function activateNextField(items: Items): AppThunk<boolean> {
 /** Saves every filled row in one transaction, or activates the first invalid field. */
 export function saveBulkUpdate(items: Items): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { services }) => {
+    // The rows must be checked against the same date as the write.
+    dispatch(refreshToday());
     const { inputs, firstInvalidField } = selectBulkUpdateSummary(
       getState(),
       services.region,

@@ -4,7 +4,12 @@ import { createSavedView } from '../../support/factories';
 import { createHoldingTables } from '../../support/holdingFixtures';
 import { createOwnerTables, personA } from '../../support/ownerTables';
 import { renderApp } from '../../support/renderApp';
-import { findControl, findField, press } from '../../support/userActions';
+import {
+  findControl,
+  findField,
+  pickDate,
+  press,
+} from '../../support/userActions';
 import {
   createRowTables,
   enterText,
@@ -210,6 +215,17 @@ describe('a price typed for a symbol', () => {
       Second: '220.00',
       Third: '330.00',
     });
+  });
+
+  test('skips a holding that had no value yet on the date', async () => {
+    const tables = createRowTables(SYMBOL_ROWS);
+    tables.valuations[1].date = '2027-01-05';
+    await openUpdateValues(tables);
+    await pickDate('As of', '2027-01-02');
+
+    await enterText('First, new price', '110');
+
+    expect(await findField('Second, new price')).toHaveDisplayValue('');
   });
 
   test('follows a correction, except in a row that was edited', async () => {

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { findField, press } from '../../support/userActions';
+import { findField, pickDate, press } from '../../support/userActions';
 import {
   createRowTables,
   enterText,
@@ -116,4 +116,16 @@ describe('typed values', () => {
       Pension: '1100.00',
     });
   });
+});
+
+test('a date that a time zone change put after today is an error in the row', async () => {
+  const app = await openWithTypedValue();
+  await pickDate('As of', '2027-01-10');
+  app.services.clock.setToday('2027-01-09');
+
+  await press('Save 1 value');
+
+  expect(
+    screen.getByText('Choose today or an earlier date.'),
+  ).toBeOnTheScreen();
 });

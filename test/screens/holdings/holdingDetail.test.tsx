@@ -37,6 +37,24 @@ test.each([
   },
 );
 
+describe('a loan that grew', () => {
+  const loan = { ...pension, account: { type: 'loan' } };
+
+  test('says that more is owed', async () => {
+    await openHolding(loan);
+
+    expect(screen.getByText(/^\$100\.00 more owed since/)).toBeOnTheScreen();
+  });
+
+  test('charts the positive amount owed', async () => {
+    await openHolding(loan);
+
+    expect(
+      screen.getByLabelText(/^Amount owed over time\. Up from \$1,000\.00/),
+    ).toBeOnTheScreen();
+  });
+});
+
 test('refuses to delete the last value', async () => {
   const app = await openHolding({ valuations: { [TODAY]: '1000' } });
 

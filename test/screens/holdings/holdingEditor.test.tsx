@@ -234,3 +234,17 @@ describe('an existing holding', () => {
     });
   });
 });
+
+test('turning everyday cash off shows the gain that saving would give', async () => {
+  await openHolding({
+    valuations: { '2026-01-15': '1000', [TODAY]: '9000' },
+    holding: { isCashBalance: true },
+  });
+  await press('Edit holding');
+
+  await press(/^Everyday cash/);
+
+  expect(
+    screen.getByLabelText('Value today, $9,000.00, Gain +$8,000.00'),
+  ).toBeOnTheScreen();
+});

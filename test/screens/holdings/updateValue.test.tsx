@@ -42,10 +42,18 @@ test('asks no question for an ordinary update', async () => {
 });
 
 test('names the value that it replaces', async () => {
-  await openSheet({ valuations: { [TODAY]: '1000' } });
+  await openSheet({ valuations: { '2026-01-15': '900', [TODAY]: '1000' } });
 
   expect(
     screen.getByText('Replaces that day’s value of $1,000.00.'),
+  ).toBeOnTheScreen();
+});
+
+test('points to Value history when a payment came from the replaced value', async () => {
+  await openSheet({ valuations: { [TODAY]: '1000' } });
+
+  expect(
+    screen.getByText(/To fix a typo in it, use Value history\.$/),
   ).toBeOnTheScreen();
 });
 
