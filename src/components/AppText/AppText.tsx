@@ -26,7 +26,7 @@ export function AppText({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         TYPOGRAPHY[variant],
-        { color: colors[color], textAlign: align },
+        { color: colors[color], textAlign: align, minWidth: 0 },
         style,
       ]}
       {...textProps}

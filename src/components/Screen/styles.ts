@@ -11,7 +11,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: SCREEN_MARGIN,
     paddingBottom: SPACING.sm,
   },
-  headerTitle: { flex: 1, minWidth: 0 },
+  headerTitle: { flex: 1 },
   headerSlot: { width: SIZE.touchTarget, height: SIZE.touchTarget },
   content: { flexGrow: 1, gap: SPACING.lg },
   floatingBar: {

@@ -24,7 +24,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.border,
   },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  title: { flex: 1, minWidth: 0, paddingVertical: SPACING.xs },
+  title: { flex: 1, paddingVertical: SPACING.xs },
   scrollView: { flexGrow: 0 },
   content: {
     gap: SPACING.lg,
