@@ -73,6 +73,19 @@ test('questions and long lists', async ({ preview, capture }) => {
   await capture('holding-extreme');
 });
 
+test('a total that differs', async ({ preview, capture }) => {
+  await openImport(preview);
+  await previewFile(
+    preview,
+    createFile(
+      'Date,Old pension,Savings,Net worth',
+      '2026-10-31,4000,1000,5000',
+      '2026-11-30,,5300,5300',
+    ),
+  );
+  await capture('preview-total-mismatch', FULL_LENGTH);
+});
+
 test('into a household', async ({ preview, capture }) => {
   await preview.open({ sample: 'typical' });
   await preview.press('Settings');

@@ -11,6 +11,7 @@ import {
 } from './importProblems';
 import { detectGridLayout } from './layouts/detectGridLayout';
 import { detectRecordLayout } from './layouts/detectRecordLayout';
+import { joinSplitDates } from './layouts/joinSplitDates';
 import type { Layout } from './layouts/layout';
 import type { Source } from './layouts/source';
 import { readTable, type TableRow } from './readTable';
@@ -64,11 +65,15 @@ function decodeText(bytes: Uint8Array): string {
   }
 }
 
+function getSample(rows: readonly TableRow[]): TableRow[] {
+  return rows.slice(0, SAMPLE_ROW_COUNT);
+}
+
 async function detectLayout(rows: readonly TableRow[], fileName: string) {
   if (rows.length === 0) {
     throw new ImportFileError('empty');
   }
-  const sample = rows.slice(0, SAMPLE_ROW_COUNT);
+  const sample = getSample(rows);
   const defaultName = fileName.replace(/\.\w+$/, '').trim() || 'Imported';
   const layout =
     detectRecordLayout(sample, defaultName) ??
@@ -117,10 +122,8 @@ export async function readImportFile(
   if (text.includes('\0')) {
     throw new ImportFileError('notUtf8');
   }
-  const { rows, delimiter } = await readTable(
-    text,
-    scaleProgress(onProgress, 0, 0.35),
-  );
+  const table = await readTable(text, scaleProgress(onProgress, 0, 0.35));
+  const rows = await joinSplitDates(table.rows, getSample(table.rows));
   const layout = await detectLayout(rows, file.fileName);
   const source = await extractSource(
     rows,
@@ -134,7 +137,7 @@ export async function readImportFile(
     dateFormat: await detectDateFormat(source.records, today, localeTag),
     numberFormats: await detectNumberFormats(
       source,
-      delimiter,
+      table.delimiter,
       scaleProgress(onProgress, 0.8, 1),
     ),
   };

@@ -43,7 +43,8 @@ function detectDialect(text: string): Dialect {
   const newline = Papa.parse(sample).meta.linebreak === '\r' ? '\r' : '\n';
   const [best] = DELIMITERS.map(delimiter => {
     const cells = Papa.parse<string[]>(sample, { delimiter, newline })
-      .data.flat()
+      .data.filter(row => row.length > 1)
+      .flat()
       .map(cell => cell.trim());
     return {
       delimiter,

@@ -6,7 +6,7 @@ export interface NumberSeparators {
   readonly groupingSeparator: string;
 }
 
-const CURRENCY_SIGNS = '$¢£¤¥֏؋৳฿៛\u20A0-\u20C0円元';
+const CURRENCY_SIGNS = '$¢£¤¥֏؋৳฿៛\u20A0-\u20C0円元원';
 const CURRENCY_ABBREVIATIONS = ['kr', 'zł', 'Kč', 'Ft', 'Fr', 'Rs', 'lei'];
 const CURRENCY_WORDS = [...getCurrencyCodes(), ...CURRENCY_ABBREVIATIONS];
 const CURRENCY = `[A-Z]{0,2}[${CURRENCY_SIGNS}]|(?:${CURRENCY_WORDS.join('|')})\\.?`;

@@ -9,6 +9,7 @@ import { isChangeSetEmpty } from '../../domain/household/changeSet';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectSettings } from '../../store/selectors';
 import { formatShortList } from './formatShortList';
+import { TotalMismatchNotice } from './TotalMismatchNotice';
 
 interface PreviewNoticesProps {
   preview: ImportPreview;
@@ -45,6 +46,9 @@ export function PreviewNotices({
           title="Nothing new to import"
           message="These values are already on this phone."
         />
+      )}
+      {plan.totalMismatch && (
+        <TotalMismatchNotice mismatch={plan.totalMismatch} />
       )}
       {replaced.length > 0 && (
         <Notice

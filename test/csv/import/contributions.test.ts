@@ -80,6 +80,64 @@ describe('a new investment', () => {
   });
 });
 
+describe('an investment with values of 0', () => {
+  const content = joinLines(
+    'Date,Fund',
+    '2026-01-31,0',
+    '2026-02-28,1000',
+    '2026-03-31,1100',
+    '2026-04-30,0',
+    '2026-05-31,0',
+  );
+
+  test('is paid in when it starts and taken out when it ends', async () => {
+    const { cashFlows } = await importCsv(content);
+
+    expect(cashFlows).toEqual([
+      ['2026-02-28', '1000.00', null],
+      ['2026-04-30', '-1100.00', 'Estimated'],
+    ]);
+  });
+
+  test('spreads "Paid in so far" over the dates that it was held', async () => {
+    const preview = await importCsv(content);
+
+    const { cashFlows } = await preview.choose({ totalPaidIn: 1060_00n });
+
+    expect(cashFlows).toEqual([
+      ['2026-02-28', '1000.00', null],
+      ['2026-03-31', '60.00', 'Estimated'],
+      ['2026-04-30', '-1100.00', 'Estimated'],
+    ]);
+  });
+
+  test('shows no loss when the 0 follows a stored value', async () => {
+    const { summary } = await importCsv('Date,Fund\n2026-02-28,0', {
+      household: createHousehold({ '2026-01-31': '1000' }),
+    });
+
+    expect(summary.gain).toBe(0n);
+  });
+});
+
+test.each([
+  ['ISA,Cash', '100,500', '110,900'],
+  ['Cash,ISA', '500,100', '900,110'],
+])('only the investment gains in an account with %s', async (...rows) => {
+  const [names, january, february] = rows;
+
+  const { summary } = await importCsv(
+    joinLines(
+      ',Maya,,Daniel,',
+      `Date,${names},${names}`,
+      `2026-01-31,${january},,`,
+      `2026-02-28,${february},,`,
+    ),
+  );
+
+  expect(summary.gain).toBe(10_00n);
+});
+
 test('a bank balance shows no gain', async () => {
   const { summary, plan } = await importCsv(
     RISING_FUND.replace('Fund', 'Savings'),

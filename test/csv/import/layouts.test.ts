@@ -102,6 +102,10 @@ test.each([
     'When,Pot,Value\n2026-01-31,Pension,1000.5\n2026-01-31,Savings,200\n2026-02-28,Pension,1100\n2026-02-28,Savings,250',
   ],
   [
+    'percentages after the dates and before the names',
+    'Jan 2026,Feb 2026,Change,\n1000.5,1100,9.9%,Pension\n200,250,25%,Savings',
+  ],
+  [
     'total and change columns',
     'Date,Pension,Savings,Net worth,Change,Change %\n2026-01-31,1000.5,200,1200.5,,\n2026-02-28,1100,250,1350,149.5,12%',
   ],

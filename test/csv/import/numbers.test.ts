@@ -42,15 +42,18 @@ test.each(['-500', '−500', '(500)', '500-', '-$500', '$(500)', '(500 €)'])(
   },
 );
 
-test.each(['', '-', '–', '$ -', 'n/a'])(
-  'reads "%s" as no value',
-  async text => {
-    const { amounts, problems } = await importAmounts(['100', text]);
+test.each(['$ -', '$-', '- €'])('reads "%s" as 0', async text => {
+  const { amounts } = await importAmounts(['100', text]);
 
-    expect(amounts).toEqual(['100.00']);
-    expect(problems).toEqual([]);
-  },
-);
+  expect(amounts).toEqual(['100.00', '0.00']);
+});
+
+test.each(['', '-', '–', 'n/a'])('reads "%s" as no value', async text => {
+  const { amounts, problems } = await importAmounts(['100', text]);
+
+  expect(amounts).toEqual(['100.00']);
+  expect(problems).toEqual([]);
+});
 
 test.each(['#REF!', 'about 5', '12,34,5', '1e5', '5%', '10k'])(
   'lists %s as not a number',

@@ -67,6 +67,16 @@ test('lists unreadable rows with line and cause, and imports the rest', async ()
   expect((await app.readTables()).valuations).toHaveLength(2);
 });
 
+test('warns when the holdings do not add up to the total in the file', async () => {
+  await openPreview('a.csv', {
+    content: 'Date,House,Honda,Net worth\n2026-01-31,100,30,70',
+  });
+
+  expect(
+    screen.getByText(/the file says \$70\.00, and they give \$130\.00/),
+  ).toBeOnTheScreen();
+});
+
 test('a long list of unreadable rows opens in a sheet', async () => {
   const rows = ['a', 'b', 'c', 'd'].map(text => `2026-02-28,${text}`);
   await openPreview('a.csv', {

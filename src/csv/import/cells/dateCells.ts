@@ -51,7 +51,7 @@ const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
 const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)\b/;
 const PREPOSITION = /\b(of|de)\b/g;
 const TOKEN = /q[1-4]\b|\d+|[a-zà-ÿ]+/g;
-const DATE_CHARACTERS = /^[\da-zà-ÿ][\da-zà-ÿ\s.,/'’–年月日-]{3,40}$/;
+const DATE_CHARACTERS = /^[\da-zà-ÿ][\da-zà-ÿ\s.,/'’–年月日년월일-]{3,40}$/;
 /** An amount such as `2026.10` has the tokens of a month; `10.2026` is one. */
 const AMOUNT = /^(?!\d\d\.\d{4}$)\d+([.,\s]\d+)?$|^[\d.\s]+,[\d,]+$/;
 const YEAR = /^(19[5-9]\d|20\d\d)$/;
@@ -78,6 +78,12 @@ function parseMonthName(word: string): number | undefined {
     }
   }
   return undefined;
+}
+
+/** Returns the month, from 1, of a cell that holds a month's name alone. */
+export function parseMonthCell(cell: string): number | undefined {
+  const word = /^([a-zà-ÿ]{3,10})\.?$/.exec(cell.toLowerCase())?.[1];
+  return word === undefined ? undefined : parseMonthName(word);
 }
 
 function classifyToken(text: string): Token {
@@ -111,7 +117,10 @@ function tokenizeDate(cell: string): Token[] {
 }
 
 function findPatterns(tokens: readonly Token[]) {
-  return PATTERNS[tokens.map(token => token.symbol).join('')];
+  const symbols = tokens.map(token => token.symbol).join('');
+  // "Jan 1" lacks a year; it is not January 2001.
+  const lacksYear = symbols === 'WN' && tokens[1]?.digits.length === 1;
+  return lacksYear ? undefined : PATTERNS[symbols];
 }
 
 /** Is true for an impossible date such as `2026-02-30` too. */

@@ -10,7 +10,6 @@ import {
 
 export type DecimalMark = '.' | ',';
 
-/** Spreadsheets write a dash, with or without a currency sign, for no value. */
 const PLACEHOLDER = /^([-—]+|n\/?a|n\.a\.)$/i;
 
 /** How a spreadsheet saves a very large or very small number. */
@@ -30,11 +29,16 @@ function normalizeNumberCell(cell: string): string {
   );
 }
 
+/** A spreadsheet's accounting format writes 0 as a currency sign and a dash. */
+function isAccountingZero(cell: string): boolean {
+  return cell.includes('-') && isCurrency(cell.replace('-', '').trim());
+}
+
 export function isBlankNumberCell(cell: string): boolean {
   return (
     cell === '' ||
     isCurrency(cell) ||
-    PLACEHOLDER.test(stripNumberDecoration(cell))
+    (PLACEHOLDER.test(stripNumberDecoration(cell)) && !isAccountingZero(cell))
   );
 }
 
@@ -81,6 +85,9 @@ export function parseNumberCell(
   cell: string,
   columnMark: DecimalMark,
 ): DecimalString | null {
+  if (isAccountingZero(cell)) {
+    return '0';
+  }
   if (EXPONENT_NOTATION.test(cell)) {
     return new ExactDecimal(cell.replace(',', '.')).toFixed();
   }
@@ -93,7 +100,7 @@ export function parseNumberCell(
 }
 
 export function isNumberCell(cell: string): boolean {
-  return /[\d０-９]/.test(cell) && parseNumberCell(cell, '.') !== null;
+  return /[\d０-９-]/.test(cell) && parseNumberCell(cell, '.') !== null;
 }
 
 /** Returns the currency sign or code of a cell that holds a number. */

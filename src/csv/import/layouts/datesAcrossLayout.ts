@@ -1,6 +1,7 @@
+import { isAssetHeading, isLoanHeading } from '../accountTypeNames';
 import { isDateLike } from '../cells/dateCells';
-import { isBlankNumberCell } from '../cells/numberCells';
-import { inferAccountType, isTotalName } from '../names';
+import { isBlankNumberCell, isNumberCell } from '../cells/numberCells';
+import { isTotalName } from '../derivedNames';
 import type { TableRow } from '../readTable';
 import { findFieldIndexes, getColumnName } from './headings';
 import { createKeyNumberer, hasExtraCells, type Layout } from './layout';
@@ -12,9 +13,6 @@ import {
 } from './readHolding';
 import type { NumberColumn, Source, SourceHolding } from './source';
 
-const LOAN_SECTION =
-  /^(liabilities|debts|loans|schulden|verbindlichkeiten):?$/i;
-
 interface DatesAcrossTable {
   readonly header: TableRow;
   readonly isDate: (cell: string) => boolean;
@@ -25,11 +23,6 @@ interface DatesAcrossTable {
 /** Here a holding's row is what shares a number format. */
 interface HoldingRow extends NumberColumn {
   readonly holding: SourceHolding;
-}
-
-function isAssetHeading(cell: string): boolean {
-  const type = inferAccountType(cell);
-  return type === undefined ? /assets|vermögen/i.test(cell) : type !== 'loan';
 }
 
 /** Reads one row per holding and one column per date. */
@@ -97,11 +90,11 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       return;
     }
     const isValueCell = (cell: string, index: number) =>
-      dateFlags[index] && /[\d０-９#]/.test(cell);
+      dateFlags[index] && (/[\d#]/.test(cell) || isNumberCell(cell));
     if (!cells.some(isValueCell)) {
       // A row without values heads a section, or is a holding without values.
       isInLoanSection =
-        cells.some(cell => LOAN_SECTION.test(cell)) ||
+        cells.some(isLoanHeading) ||
         (isInLoanSection && !cells.some(isAssetHeading));
       return;
     }

@@ -1,11 +1,18 @@
 import { unescapeText } from '../../textCells';
+import { isLoanHeading } from '../accountTypeNames';
 import { isDateLike } from '../cells/dateCells';
 import { isBlankNumberCell, isNumberCell } from '../cells/numberCells';
-import { isDerivedName, isTotalName, toNameKey } from '../names';
+import { isDerivedName, isTotalName } from '../derivedNames';
+import { toNameKey } from '../names';
 import type { TableRow } from '../readTable';
-import { findFieldIndexes, getColumnName } from './headings';
+import { findFieldIndexes, getColumnName, isDateHeading } from './headings';
 import { createKeyNumberer, hasExtraCells, type Layout } from './layout';
-import type { NumberColumn, Source, SourceHolding } from './source';
+import type {
+  NumberColumn,
+  Source,
+  SourceAccount,
+  SourceHolding,
+} from './source';
 
 interface DatesDownTable {
   readonly header: TableRow;
@@ -20,26 +27,47 @@ interface HoldingColumn extends NumberColumn {
   readonly holding: SourceHolding;
 }
 
-/** A merged cell is saved in its first column and is empty in the others. */
-function listGroupNames(header: TableRow, groupRow: TableRow | undefined) {
+/**
+ * A group names an account only when it tells equal column names apart. A
+ * merged cell is saved in its first column and is empty in the others.
+ */
+function listGroupAccounts(
+  header: TableRow,
+  groupRow: TableRow | undefined,
+): SourceAccount[] {
+  if (!groupRow?.cells.slice(1).some(cell => cell !== '')) {
+    return [];
+  }
   const names = header.cells.filter(cell => cell !== '').map(toNameKey);
   const hasEqualNames = new Set(names).size < names.length;
-  const hasGroups = groupRow?.cells.slice(1).some(cell => cell !== '');
-  let groupName: string | undefined;
+  let groupName = '';
   return header.cells.map((_, index) => {
-    groupName = groupRow?.cells[index] || groupName;
-    return hasEqualNames && hasGroups ? groupName : undefined;
+    groupName = groupRow.cells[index] || groupName;
+    return {
+      name: (hasEqualNames && groupName) || undefined,
+      type: isLoanHeading(groupName) ? 'loan' : undefined,
+    };
   });
+}
+
+/** Tables side by side each repeat the date column, with their own dates. */
+function findDateIndexes({ cells }: TableRow, dateIndex: number): Set<number> {
+  const heading = cells[dateIndex] ?? '';
+  const repeats = isDateHeading(heading)
+    ? [...cells.keys()].filter(index => cells[index] === heading)
+    : [];
+  return new Set([dateIndex, ...repeats]);
 }
 
 /** Reads one row per date and one column per holding. */
 export function createDatesDownLayout(table: DatesDownTable): Layout {
   const { dateIndex, numberIndexes } = table;
+  const dateIndexes = findDateIndexes(table.header, dateIndex);
   const columnsByKey = new Map<string, HoldingColumn>();
 
   function readColumns(headerRow: TableRow, groupRow?: TableRow) {
     const numberKey = createKeyNumberer();
-    const groupNames = listGroupNames(headerRow, groupRow);
+    const accounts = listGroupAccounts(headerRow, groupRow);
     const noteIndex = findFieldIndexes(headerRow.cells).note;
     return headerRow.cells.map((cell, index) => {
       if (cell === '' || index === noteIndex || !numberIndexes.has(index)) {
@@ -47,7 +75,7 @@ export function createDatesDownLayout(table: DatesDownTable): Layout {
       }
       const name = unescapeText(cell);
       const key = numberKey(toNameKey(name));
-      const account = { name: groupNames[index] };
+      const account = accounts[index] ?? {};
       const column = columnsByKey.get(key) ?? {
         name,
         isMoney: true,
@@ -102,13 +130,14 @@ export function createDatesDownLayout(table: DatesDownTable): Layout {
       source.problems.push({ line, code: 'extraCells' });
       return;
     }
-    const dateText = cells[dateIndex] ?? '';
+    let dateText = cells[dateIndex] ?? '';
     cells.forEach((text, index) => {
       const column = columns[index];
-      if (index === dateIndex || isBlankNumberCell(text)) {
+      if (dateIndexes.has(index)) {
+        dateText = text;
+      } else if (isBlankNumberCell(text)) {
         return;
-      }
-      if (column) {
+      } else if (column) {
         const { holding } = column;
         const value = { text, column };
         source.records.push({

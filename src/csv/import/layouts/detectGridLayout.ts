@@ -10,6 +10,9 @@ import type { Layout } from './layout';
 
 const MAX_SAMPLE_COLUMN_COUNT = 100;
 
+/** A percentage is neither a value nor a name. */
+const PERCENTAGE = /^[^a-z]*\d\s?%\)?$/i;
+
 type CellKind = 'date' | 'number' | 'text' | 'blank';
 
 /** A row or column of dates. `score` counts the numbers that it dates. */
@@ -19,7 +22,10 @@ interface DateAxis {
 }
 
 function classifyCell(cell: string): CellKind {
-  if (isBlankNumberCell(cell.replace(/^[([]|[)\]]$/g, ''))) {
+  if (
+    PERCENTAGE.test(cell) ||
+    isBlankNumberCell(cell.replace(/^[([]|[)\]]$/g, ''))
+  ) {
     return 'blank';
   }
   if (isDateLike(cell)) {

@@ -4,7 +4,8 @@ import {
   personSchema,
 } from '../../../domain/household/entities';
 import { unescapeText } from '../../textCells';
-import { inferAccountType, toNameKey } from '../names';
+import { inferAccountType } from '../accountTypeNames';
+import { toNameKey } from '../names';
 import type { TableRow } from '../readTable';
 import type { Field, FieldIndexes } from './headings';
 import type { SourceHolding, SourcePerson } from './source';

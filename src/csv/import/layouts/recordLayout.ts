@@ -1,6 +1,7 @@
+import { inferAccountType } from '../accountTypeNames';
 import { isDateLike } from '../cells/dateCells';
 import { isBlankNumberCell, isNumberCell } from '../cells/numberCells';
-import { inferAccountType, isTotalName } from '../names';
+import { isTotalName } from '../derivedNames';
 import type { TableRow } from '../readTable';
 import { getColumnName, toHeadingKey, type FieldIndexes } from './headings';
 import { hasExtraCells, type Layout } from './layout';

@@ -48,27 +48,57 @@ interface EstimateInput {
   readonly totalPaidIn: Cents | undefined;
 }
 
-/** Records each change of the unit count as a trade at that date's price. */
+/**
+ * A change of the unit count is a trade at that date's price. A value that
+ * rises from 0 was paid in, and one that drops to 0 was taken out.
+ */
+function estimateTradeAmount(
+  previous: Valuation,
+  { units, price, value }: Valuation,
+): Cents {
+  if (price === null) {
+    const [before, after] = [toCents(previous.value), toCents(value)];
+    return before === 0n || after === 0n ? after - before : 0n;
+  }
+  const change = getUnitChange(previous.units, units);
+  return change ? calculateTradeAmount(change, price) : 0n;
+}
+
 function estimateTrades(
   valuations: readonly Valuation[],
   context: EditContext,
 ): CashFlow[] {
-  const cashFlows = valuations.flatMap(
-    ({ holdingId, date, units, price }, index) => {
-      const change = getUnitChange(valuations[index - 1]?.units, units);
-      const amount = change && price ? calculateTradeAmount(change, price) : 0n;
-      const fields = { holdingId, date, amount, note: ESTIMATED_NOTE };
-      return buildCashFlows(fields, context);
-    },
-  );
+  const cashFlows = valuations.flatMap((valuation, index) => {
+    const previous = valuations[index - 1];
+    const amount = previous ? estimateTradeAmount(previous, valuation) : 0n;
+    const { holdingId, date } = valuation;
+    const fields = { holdingId, date, amount, note: ESTIMATED_NOTE };
+    return buildCashFlows(fields, context);
+  });
   return isRefusal(checkAmounts({ saved: { cashFlows } })) ? [] : cashFlows;
+}
+
+/**
+ * Sheets write 0 before a holding starts and after it ends. `ending` is the
+ * last valuation of `held` and the first 0 after it.
+ */
+function findHeldPeriod(valuations: readonly Valuation[]) {
+  const flags = valuations.map(({ value }) => toCents(value) !== 0n);
+  const lastIndex = flags.lastIndexOf(true);
+  return lastIndex === -1
+    ? { held: valuations, ending: [] }
+    : {
+        held: valuations.slice(flags.indexOf(true), lastIndex + 1),
+        ending: valuations.slice(lastIndex, lastIndex + 2),
+      };
 }
 
 function estimateForNewHolding(
   { target, valuations, addedCashFlows, totalPaidIn }: EstimateInput,
   context: EditContext,
 ): Estimates {
-  const [first, ...later] = valuations.added;
+  const { held, ending } = findHeldPeriod(valuations.added);
+  const [first, ...later] = held;
   if (!first || addedCashFlows?.some(({ date }) => date <= first.date)) {
     return { changes: {} };
   }
@@ -83,19 +113,24 @@ function estimateForNewHolding(
     return { changes: save(firstValue, []) };
   }
 
-  const trades = estimateTrades(valuations.added, context);
+  const trades = estimateTrades(held, context);
+  const proceeds = estimateTrades(ending, context);
   const defaultTotal = firstValue + sumCashFlows(trades);
   const paidInQuestion = { endDate: undefined, defaultTotal, firstValue };
   if (totalPaidIn === undefined) {
-    return { changes: save(firstValue, trades), paidInQuestion };
+    return {
+      changes: save(firstValue, [...trades, ...proceeds]),
+      paidInQuestion,
+    };
   }
   if (totalPaidIn <= firstValue || later.length === 0) {
-    return { changes: save(totalPaidIn, []), paidInQuestion };
+    return { changes: save(totalPaidIn, proceeds), paidInQuestion };
   }
   const dates = later.map(valuation => valuation.date);
   const rest = totalPaidIn - firstValue;
   const estimates = spreadContributions(holdingId, rest, dates, context);
-  return { changes: save(firstValue, estimates), paidInQuestion };
+  const changes = save(firstValue, [...estimates, ...proceeds]);
+  return { changes, paidInQuestion };
 }
 
 function estimateEarlierHistory(
@@ -131,7 +166,7 @@ function estimateLaterTrades(
   context: EditContext,
 ): CashFlow[] {
   const latest = target.history.valuations.at(-1);
-  if (!latest || addedCashFlows) {
+  if (!latest || addedCashFlows || target.holding.isCashBalance) {
     return [];
   }
   const later = [...valuations.replaced, ...valuations.added]

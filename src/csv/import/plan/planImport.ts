@@ -19,6 +19,7 @@ import { forEachInSlices } from '../../../services/forEachInSlices';
 import type { ProgressListener } from '../../../services/progress';
 import { sortProblems, type RowProblem } from '../importProblems';
 import type { ParsedFile } from '../parseImportFile';
+import { findTotalMismatch, type TotalMismatch } from './findTotalMismatch';
 import type { PlanContext } from './holdingTarget';
 import { offsetTimestamp, type ImportMapping } from './importMapping';
 import { planHoldingImport, type HoldingPlan } from './planHoldingImport';
@@ -41,6 +42,7 @@ export interface ImportPlan {
   readonly holdings: readonly HoldingPlan[];
   readonly problems: readonly RowProblem[];
   readonly summary: ImportSummary;
+  readonly totalMismatch: TotalMismatch | undefined;
   readonly changes: ChangeSet;
 }
 
@@ -160,6 +162,7 @@ export async function planImport(
       included,
       await calculateResultingTotal(included, context),
     ),
+    totalMismatch: findTotalMismatch(holdings),
     changes: mergeChangeSets([
       planNewRows(included, mapping, context.now),
       ...included.map(({ changes }) => changes),

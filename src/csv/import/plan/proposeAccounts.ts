@@ -3,7 +3,8 @@ import type { EditContext } from '../../../domain/household/changeSet';
 import type { Account, AccountType } from '../../../domain/household/entities';
 import type { Household } from '../../../domain/household/household';
 import { getNextSortOrder } from '../../../domain/household/rowOrder';
-import { inferAccountType, toNameKey } from '../names';
+import { inferAccountType } from '../accountTypeNames';
+import { toNameKey } from '../names';
 import type { ParsedHolding } from '../parseImportFile';
 import { MATCH_BY_ID, matchRows } from './matchRows';
 
@@ -20,7 +21,7 @@ export function isMostlyNegative({ valuations }: ParsedHolding): boolean {
   return signs.reduce((sum, sign) => sum + sign, 0) < 0;
 }
 
-function proposeType(holding: ParsedHolding): AccountType {
+export function proposeType(holding: ParsedHolding): AccountType {
   const { account, name } = holding.source;
   if (isMostlyNegative(holding)) {
     return 'loan';

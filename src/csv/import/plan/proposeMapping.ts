@@ -5,6 +5,7 @@ import {
   type Household,
 } from '../../../domain/household/household';
 import { getLeastUsedColor } from '../../../domain/people/personEdits';
+import { inferAccountType } from '../accountTypeNames';
 import type { SourceHolding, SourcePerson } from '../layouts/source';
 import { toNameKey } from '../names';
 import type { ParsedFile } from '../parseImportFile';
@@ -64,6 +65,13 @@ function proposePeople(
     : { newPeople: [], personIds: undefined };
 }
 
+/** An account can hold both cash and investments; the holding's name tells. */
+function inferCashBalance({ account, name }: SourceHolding) {
+  const isInNamedAccount = account.name !== undefined && !account.type;
+  const type = isInNamedAccount ? inferAccountType(name) : undefined;
+  return type && type === 'bank';
+}
+
 /** Returns the defaults of the preview. `palette` colors new people. */
 export async function proposeMapping(
   file: ParsedFile,
@@ -104,7 +112,7 @@ export async function proposeMapping(
       newHoldingId: isIdFree ? source.id : context.generateId(),
       accountId,
       ownerPersonId: getOwnerId(source) ?? null,
-      isCashBalance: source.isCashBalance,
+      isCashBalance: source.isCashBalance ?? inferCashBalance(source),
       totalPaidIn: undefined,
       defaultAccountId: accountId,
     });
