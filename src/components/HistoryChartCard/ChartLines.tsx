@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { LineChart, type LineChartSeries } from 'react-native-chart-kit/v2';
 import { Circle } from 'react-native-svg';
@@ -38,7 +39,7 @@ function PointMarker({ x, y }: { x: number; y: number }) {
  * Draws the grid, the lines and the marker. The library's labels are off: it
  * has no right-hand axis, and it labels dates only at data points.
  */
-export function ChartLines({
+function ChartLinesContent({
   rows,
   valueTicks,
   plotWidth,
@@ -90,3 +91,5 @@ export function ChartLines({
     </View>
   );
 }
+
+export const ChartLines = memo(ChartLinesContent);

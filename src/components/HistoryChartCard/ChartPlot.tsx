@@ -53,10 +53,14 @@ export function ChartPlot({
       })),
     [points],
   );
-  const valueTicks = calculateValueTicks(
-    rows.flatMap(({ total, baseline }) =>
-      hasBaseline ? [total, baseline] : [total],
-    ),
+  const valueTicks = useMemo(
+    () =>
+      calculateValueTicks(
+        rows.flatMap(({ total, baseline }) =>
+          hasBaseline ? [total, baseline] : [total],
+        ),
+      ),
+    [rows, hasBaseline],
   );
 
   function selectPointAt({ x }: { x: number }) {

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import {
   filterChartPoints,
   type ChartPoint,
@@ -53,7 +53,10 @@ export function HistoryChartCard({
   const formatters = useFormatters();
   const today = useAppSelector(selectToday);
   const period = useAppSelector(selectTimeRange);
-  const allPoints = useAppSelector(state => selectChartPoints(state, scope));
+  // Redrawing is the costliest part of a save, so it runs in the background.
+  const allPoints = useDeferredValue(
+    useAppSelector(state => selectChartPoints(state, scope)),
+  );
   const hasLine = allPoints.length > 1;
   const baselineLabel = useAppSelector(state =>
     hasLine ? getBaselineLabel(selectSummary(state, scope)) : null,

@@ -10,6 +10,9 @@ import {
 import { SCREEN_MARGIN, SPACING } from '../../styles/tokens';
 import { HoldingRow } from './HoldingRow';
 
+/** About one screen under the header. A larger batch delays the next tap. */
+const ROWS_PER_RENDER = 7;
+
 interface HoldingListProps {
   scope: Scope;
   /** Lists the closed holdings instead of the open ones. */
@@ -35,6 +38,8 @@ export function HoldingList({
   return (
     <FlatList
       data={rows}
+      initialNumToRender={ROWS_PER_RENDER}
+      maxToRenderPerBatch={ROWS_PER_RENDER}
       windowSize={5}
       keyExtractor={({ holding }) => holding.id}
       contentContainerStyle={{ paddingBottom }}

@@ -17,8 +17,8 @@ import { PerformanceCard } from './PerformanceCard';
 import { SectionHeading } from './SectionHeading';
 import { YearGrowthSection } from './YearGrowthSection';
 
-/** The holdings start below the first screen, so few are needed at once. */
-const INITIAL_ROW_COUNT = 5;
+/** Each row solves for its yearly return, so the batches are small. */
+const ROWS_PER_RENDER = 5;
 
 /** Every section scrolls as the header of the virtualised list of holdings. */
 export function ReturnsList({ scope }: { scope: Scope }) {
@@ -56,7 +56,8 @@ export function ReturnsList({ scope }: { scope: Scope }) {
     <FlatList
       data={rows}
       keyExtractor={row => row.investment.holding.id}
-      initialNumToRender={INITIAL_ROW_COUNT}
+      initialNumToRender={ROWS_PER_RENDER}
+      maxToRenderPerBatch={ROWS_PER_RENDER}
       windowSize={5}
       contentContainerStyle={contentStyle}
       ListHeaderComponent={sections}
