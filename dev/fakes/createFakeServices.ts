@@ -28,8 +28,7 @@ export function createFakeServices({
 }: HostServices) {
   const clock = new FakeClock();
   const network = new FakeNetworkMonitor();
-  const appearances: string[] = [];
-  const services = {
+  return {
     appVersion: version,
     authenticator: new FakeAuthenticator(),
     backupStore: new FakeBackupStore({ clock, drive, generateId, network }),
@@ -44,9 +43,6 @@ export function createFakeServices({
     lifecycle: new FakeLifecycle(),
     network,
     region,
-    setAppearance: appearance => {
-      appearances.push(appearance);
-    },
+    setAppearance: () => {},
   } satisfies Services;
-  return { ...services, appearances };
 }

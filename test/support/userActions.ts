@@ -21,7 +21,7 @@ export function findControl(name: Name) {
  * Sends the event of a screen reader's double tap. `fireEvent.press` would call
  * an ancestor's `onPress` prop even when the control ignores presses.
  */
-export async function pressElement(element) {
+async function pressElement(element) {
   await runAndSettle(() => fireEvent(element, 'click', { nativeEvent: {} }));
 }
 
