@@ -9,7 +9,9 @@ async function openReturns(preview, options, viewName = undefined) {
   if (viewName) {
     await preview.press(viewName);
   }
-  await preview.press(/^(Yearly return|Paid in|Changes and allocation),/);
+  await preview.press(
+    /^(Yearly return|Paid in|Net paid in|Changes and allocation),/,
+  );
   await expect(preview.getText(/^Returns · /)).toBeVisible();
 }
 

@@ -17,6 +17,7 @@ export interface Summary {
   /** Such as 20.5; null when nothing was paid in. */
   readonly gainPercent: number | null;
   readonly netContribution: Cents;
+  readonly hasWithdrawals: boolean;
   readonly hasInvestments: boolean;
   readonly hasCash: boolean;
   readonly hasLoans: boolean;
@@ -43,16 +44,17 @@ function listLatestDates(holdings: readonly HoldingFigures[]) {
 export function calculateSummary(holdings: readonly HoldingFigures[]): Summary {
   const investments = filterInvestments(holdings);
   const netContribution = sumCents(investments.map(row => row.netContribution));
+  const grossContribution = sumCents(
+    investments.map(row => row.grossContribution),
+  );
   const gain = calculateTotal(investments) - netContribution;
   const closedHoldings = holdings.filter(({ holding }) => holding.archived);
   return {
     total: calculateTotal(holdings),
     gain,
-    gainPercent: calculatePercent(
-      gain,
-      sumCents(investments.map(row => row.grossContribution)),
-    ),
+    gainPercent: calculatePercent(gain, grossContribution),
     netContribution,
+    hasWithdrawals: netContribution < grossContribution,
     hasInvestments: investments.length > 0,
     hasCash: holdings.some(({ kind }) => kind === 'cash'),
     hasLoans: holdings.some(({ kind }) => kind === 'loan'),

@@ -26,7 +26,10 @@ export function ReturnCards({ viewId }: { viewId: string | undefined }) {
   const gainPercent = formatSignedPercent(summary.gainPercent);
   const secondMetric =
     rate === null
-      ? { label: 'Paid in', value: formatMoney(summary.netContribution) }
+      ? {
+          label: summary.hasWithdrawals ? 'Net paid in' : 'Paid in',
+          value: formatMoney(summary.netContribution),
+        }
       : { label: 'Yearly return', value: formatSignedPercent(toPercent(rate)) };
   const { fontSize, minCardWidth } = useMetricLayout([
     gain,

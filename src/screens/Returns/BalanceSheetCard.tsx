@@ -14,7 +14,7 @@ export function BalanceSheetCard({ balance }: { balance: BalanceSheet }) {
       />
       <FigureRow
         title="You owe"
-        figure={formatMoney(balance.liabilities)}
+        figure={formatMoney(-balance.liabilities)}
         explanation="What is left to repay on your loans."
       />
       <FigureRow

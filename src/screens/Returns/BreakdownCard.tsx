@@ -34,7 +34,7 @@ export function BreakdownCard({ scope }: { scope: Scope }) {
       )}
       {summary.hasInvestments && (
         <FigureRow
-          title="Paid in"
+          title={breakdown.netContribution < 0n ? 'Taken out' : 'Paid in'}
           figure={formatSignedMoney(breakdown.netContribution)}
           explanation="Further contributions, minus withdrawals."
         />

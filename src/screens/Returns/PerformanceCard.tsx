@@ -18,14 +18,14 @@ const MISSING_RATE_EXPLANATION =
 
 function explainGain(openingGain: Cents, { formatMoney }: Formatters): string {
   const definition =
-    'What your investments are worth, minus all you paid in, plus all you took out.';
+    'What your investments are worth, minus all you paid in, plus all you took out. The Dashboard’s percentage compares it with all you paid in.';
   if (openingGain === 0n) {
     return definition;
   }
   const difference = formatMoney(getAbsoluteCents(openingGain));
   return openingGain > 0n
-    ? `${definition} It is ${difference} more than all-time growth, because it includes what they earned before their first value here.`
-    : `${definition} It is ${difference} less than all-time growth, because it includes what they lost before their first value here.`;
+    ? `${definition} The gain is ${difference} more than all-time growth, because it includes what they earned before their first value here.`
+    : `${definition} The gain is ${difference} less than all-time growth, because it includes what they lost before their first value here.`;
 }
 
 export function PerformanceCard({ scope }: { scope: Scope }) {

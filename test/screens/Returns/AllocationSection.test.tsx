@@ -64,7 +64,7 @@ test('shows what is owned, what is owed and net worth with a loan', async () => 
 
   expect(listFigures().slice(-3)).toEqual([
     'You own, $543,295.06',
-    'You owe, −$230,169.45',
+    'You owe, $230,169.45',
     'Net worth, $313,125.61',
   ]);
 });

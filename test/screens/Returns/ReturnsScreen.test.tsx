@@ -37,6 +37,17 @@ describe('the breakdown', () => {
     ]);
   });
 
+  test('says "Taken out" when withdrawals exceed contributions', async () => {
+    const tables = createHoldingTables({
+      valuations: { '2026-10-31': '1000', '2026-12-31': '700' },
+      cashFlows: { '2026-12-31': '-300' },
+    });
+
+    await openReturns({ tables });
+
+    expect(listFigures()).toContain('Taken out, −$300.00');
+  });
+
   test('remembers the chosen range after a restart', async () => {
     const app = await openReturns();
     await press('3 years');
@@ -64,7 +75,9 @@ describe('the yearly return and gain', () => {
     await openReturns();
 
     expect(
-      screen.getByText(/It is \$9,600\.00 more than all-time growth, because/),
+      screen.getByText(
+        /gain is \$9,600\.00 more than all-time growth, because/,
+      ),
     ).toBeVisible();
   });
 
@@ -77,7 +90,7 @@ describe('the yearly return and gain', () => {
     await openReturns({ tables });
 
     expect(
-      screen.getByText(/It is \$200\.00 less than all-time growth, because/),
+      screen.getByText(/gain is \$200\.00 less than all-time growth, because/),
     ).toBeVisible();
   });
 });

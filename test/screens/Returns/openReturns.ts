@@ -3,7 +3,8 @@ import referenceTables from '../../fixtures/household.json';
 import { renderApp } from '../../support/renderApp';
 import { findControl, press } from '../../support/userActions';
 
-export const RETURNS_CARD = /^(Yearly return|Paid in|Changes and allocation),/;
+export const RETURNS_CARD =
+  /^(Yearly return|Paid in|Net paid in|Changes and allocation),/;
 
 /** Opens Returns from the Dashboard, by default for the reference household. */
 export async function openReturns({ viewName = undefined, ...options } = {}) {

@@ -79,6 +79,12 @@ test('shows no change with one valuation date', async () => {
   expect(screen.queryByText(/^since /)).toBeNull();
 });
 
+test('calls the amount paid in "net" after a withdrawal', async () => {
+  await renderHolding({ cashFlows: { '2026-12-31': '-300' } });
+
+  expect(await findControl('Net paid in, $700.00')).toBeOnTheScreen();
+});
+
 test('shows the amount paid in until there is a yearly return', async () => {
   const app = await renderHolding();
   expect(await findControl('Paid in, $1,000.00')).toBeOnTheScreen();
