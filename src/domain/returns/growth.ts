@@ -64,21 +64,33 @@ export function listGrowthByYear(
   }));
 }
 
-/** Lists the investments held during `period`, highest growth first. */
+function isOpenDuring(
+  { holding, latestValuation }: HoldingFigures,
+  { start }: Period,
+): boolean {
+  return (
+    latestValuation !== undefined &&
+    (!holding.archived || latestValuation.date > start)
+  );
+}
+
+/**
+ * Lists the investments that were open or grew during `period`, highest growth
+ * first. The rows add up to the period's growth.
+ */
 export function listGrowthByHolding(
   holdings: readonly HoldingFigures[],
   period: Period,
 ): readonly HoldingGrowth[] {
   return filterInvestments(holdings)
-    .filter(
-      ({ holding, latestValuation }) =>
-        latestValuation &&
-        (!holding.archived || latestValuation.date > period.start),
-    )
     .map(investment => ({
       investment,
       periodGain: calculatePeriodGain([investment], period),
     }))
+    .filter(
+      ({ investment, periodGain }) =>
+        periodGain !== 0n || isOpenDuring(investment, period),
+    )
     .sort((first, second) => Number(second.periodGain - first.periodGain));
 }
 

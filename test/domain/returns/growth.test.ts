@@ -76,6 +76,18 @@ test('lists a closed holding only if it was open during the period', () => {
   ]);
 });
 
+test('lists the growth of a holding whose closing is dated tomorrow', () => {
+  const fund = createHoldingFigures({
+    archived: true,
+    values: { '2025-01-01': '100', '2027-01-12': '0' },
+    cashFlows: { '2026-06-01': '-5' },
+  });
+
+  expect(listGrowthByHolding([fund], LAST_YEAR)).toMatchObject([
+    { periodGain: 5_00n },
+  ]);
+});
+
 test('opening gain is the first value minus what was paid in by then', () => {
   const pension = createHoldingFigures({
     values: { '2025-01-01': '50000', [TODAY]: '58000' },
