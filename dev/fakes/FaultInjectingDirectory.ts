@@ -60,6 +60,10 @@ export class FaultInjectingDirectory implements DatabaseDirectory {
     };
   }
 
+  exists(fileName: string): Promise<boolean> {
+    return this.directory.exists(fileName);
+  }
+
   delete(fileName: string): Promise<void> {
     return this.directory.delete(fileName);
   }

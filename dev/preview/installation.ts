@@ -1,7 +1,5 @@
-import {
-  AUXILIARY_DATABASE_FILE_NAMES,
-  MAIN_DATABASE_FILE_NAME,
-} from '../../src/database/fileNames';
+import { deleteAllDatabases } from '../../src/database/databaseFiles';
+import { MAIN_DATABASE_FILE_NAME } from '../../src/database/fileNames';
 import { toCalendarDate } from '../../src/domain/dates/calendarDate';
 import { installHousehold, type InitialData } from '../installHousehold';
 import { generateSample, type SampleName } from '../samples/generateSample';
@@ -31,12 +29,7 @@ function readRequestedInstallation(): Installation | null {
 }
 
 async function resetDevice(services: PreviewServices): Promise<void> {
-  for (const fileName of [
-    MAIN_DATABASE_FILE_NAME,
-    ...AUXILIARY_DATABASE_FILE_NAMES,
-  ]) {
-    await services.databases.delete(fileName);
-  }
+  await deleteAllDatabases(services.databases);
   await services.flags.clear();
   await services.keyStore.clear();
   await services.backupStore.disconnect();

@@ -3,12 +3,14 @@ import {
   type HouseholdTables,
 } from '../domain/household/household';
 import type { Settings } from '../domain/household/settings';
+import type { ProgressListener } from '../services/progress';
 import type { DatabaseDirectory, SqlDatabase } from '../services/SqlDatabase';
 import { TABLE_COLUMNS } from './columns';
+import { countUnreadableFiles } from './databaseFiles';
 import {
+  getUnreadableFileName,
   MAIN_DATABASE_FILE_NAME,
   STAGING_DATABASE_FILE_NAME,
-  UNREADABLE_DATABASE_FILE_NAME,
 } from './fileNames';
 import { writeChangeSet } from './householdRepository';
 import { openDatabase } from './openDatabase';
@@ -45,7 +47,7 @@ export async function buildStagingDatabase(
   directory: DatabaseDirectory,
   tables: HouseholdTables,
   settings: Settings,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressListener,
 ): Promise<string> {
   await deleteStagingDatabase(directory);
   const database = await openDatabase(directory, STAGING_DATABASE_FILE_NAME);
@@ -66,7 +68,7 @@ export async function copyFromStagingDatabase(
   database: SqlDatabase,
   stagingPath: string,
   settings: Settings,
-  onProgress: (fraction: number) => void,
+  onProgress: ProgressListener,
 ): Promise<void> {
   await database.runAsync('ATTACH ? AS staging', [stagingPath]);
   try {
@@ -91,17 +93,14 @@ export async function copyFromStagingDatabase(
 export async function promoteStagingDatabase(
   directory: DatabaseDirectory,
 ): Promise<void> {
-  await directory.rename(
-    MAIN_DATABASE_FILE_NAME,
-    UNREADABLE_DATABASE_FILE_NAME,
+  const unreadableFileName = getUnreadableFileName(
+    await countUnreadableFiles(directory),
   );
+  await directory.rename(MAIN_DATABASE_FILE_NAME, unreadableFileName);
   try {
     await directory.rename(STAGING_DATABASE_FILE_NAME, MAIN_DATABASE_FILE_NAME);
   } catch (error) {
-    await directory.rename(
-      UNREADABLE_DATABASE_FILE_NAME,
-      MAIN_DATABASE_FILE_NAME,
-    );
+    await directory.rename(unreadableFileName, MAIN_DATABASE_FILE_NAME);
     throw error;
   }
 }

@@ -86,6 +86,9 @@ export async function pruneUndoCopies(
   directory: DatabaseDirectory,
   cutoffTimestamp: string,
 ): Promise<string[]> {
+  if (!(await directory.exists(UNDO_DATABASE_FILE_NAME))) {
+    return [];
+  }
   const rows = await runOnUndoDatabase(directory, async database => {
     await database.runAsync('DELETE FROM undoChunks WHERE replacedAt < ?', [
       cutoffTimestamp,

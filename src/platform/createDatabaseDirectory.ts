@@ -26,6 +26,7 @@ export function createDatabaseDirectory(
         directoryPath,
       );
     },
+    exists: fileName => exists(`${directoryPath}/${fileName}`),
     delete: deleteDatabase,
     async rename(fileName, newFileName) {
       // On iOS, a move fails when its destination exists.

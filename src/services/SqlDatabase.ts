@@ -15,6 +15,7 @@ export interface SqlDatabase {
 export interface DatabaseDirectory {
   /** Opens a new connection, and creates the file when it is missing. */
   open(fileName: string): Promise<SqlDatabase>;
+  exists(fileName: string): Promise<boolean>;
   /** Deletes a closed database and its journal. A missing file is no error. */
   delete(fileName: string): Promise<void>;
   /** Renames a closed database and its journal, replacing `newFileName`. */

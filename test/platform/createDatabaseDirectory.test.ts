@@ -34,6 +34,13 @@ test('open creates a new connection in the directory', async () => {
   );
 });
 
+test('exists tells a stored database from a missing one', async () => {
+  writeFiles('main.db');
+
+  expect(await databases.exists('main.db')).toBe(true);
+  expect(await databases.exists('missing.db')).toBe(false);
+});
+
 test('delete removes a database with its journal, and no other', async () => {
   writeFiles('main.db', 'main.db-journal', 'other.db');
 

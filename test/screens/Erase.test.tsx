@@ -1,8 +1,10 @@
 import fs from 'node:fs';
 import { screen } from '@testing-library/react-native';
 import {
-  AUXILIARY_DATABASE_FILE_NAMES,
+  getUnreadableFileName,
   MAIN_DATABASE_FILE_NAME,
+  STAGING_DATABASE_FILE_NAME,
+  UNDO_DATABASE_FILE_NAME,
 } from '../../src/database/fileNames';
 import fixture from '../fixtures/household.json';
 import { renderApp } from '../support/renderApp';
@@ -37,16 +39,18 @@ test('Erase returns to First run', async () => {
 });
 
 test('no name or amount remains in the bytes of any file', async () => {
-  const { services } = await openEraseSheet({
-    beforeLaunch: ({ databaseFiles }) => {
-      for (const fileName of AUXILIARY_DATABASE_FILE_NAMES) {
-        fs.copyFileSync(
-          databaseFiles.getFilePath(MAIN_DATABASE_FILE_NAME),
-          databaseFiles.getFilePath(fileName),
-        );
-      }
-    },
-  });
+  const { services } = await openEraseSheet();
+  for (const fileName of [
+    STAGING_DATABASE_FILE_NAME,
+    UNDO_DATABASE_FILE_NAME,
+    getUnreadableFileName(0),
+    getUnreadableFileName(1),
+  ]) {
+    fs.copyFileSync(
+      services.databaseFiles.getFilePath(MAIN_DATABASE_FILE_NAME),
+      services.databaseFiles.getFilePath(fileName),
+    );
+  }
   const secrets = [
     ...fixture.accounts.map(account => account.name),
     ...fixture.holdings.map(holding => holding.name),

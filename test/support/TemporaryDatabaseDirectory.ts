@@ -35,6 +35,10 @@ export class TemporaryDatabaseDirectory implements DatabaseDirectory {
     };
   }
 
+  async exists(fileName: string) {
+    return fs.existsSync(this.getFilePath(fileName));
+  }
+
   async delete(fileName: string) {
     for (const suffix of FILE_SUFFIXES) {
       fs.rmSync(this.getFilePath(fileName + suffix), { force: true });

@@ -33,13 +33,6 @@ export function watchBackup(): AppThunk<() => void> {
       }
     }
 
-    async function expireUndoCopies() {
-      // Every restore is destructive, so no copy exists before such a change.
-      if (selectSettings(getState()).destructiveRevision > 0) {
-        await dispatch(refreshUndoCopies());
-      }
-    }
-
     const stopFunctions = [
       startListening({
         predicate: (_, state, previousState) =>
@@ -56,13 +49,13 @@ export function watchBackup(): AppThunk<() => void> {
           // An interrupted restore leaves its staging file.
           await Promise.allSettled([
             deleteStagingDatabase(services.databases),
-            expireUndoCopies(),
+            dispatch(refreshUndoCopies()),
           ]);
         },
       }),
       startListening({
         actionCreator: todayChanged,
-        effect: expireUndoCopies,
+        effect: () => dispatch(refreshUndoCopies()),
       }),
       services.lifecycle.subscribe(activity => {
         if (activity !== 'inactive') {

@@ -1,7 +1,4 @@
-import {
-  AUXILIARY_DATABASE_FILE_NAMES,
-  MAIN_DATABASE_FILE_NAME,
-} from '../../database/fileNames';
+import { deleteAllDatabases } from '../../database/databaseFiles';
 import type { AppThunk } from '../types';
 import { loadApp } from './loadApp';
 import { refreshToday } from './refreshToday';
@@ -18,12 +15,7 @@ export function eraseAllData(): AppThunk {
     await services.files.deleteTemporaryFiles();
     await services.flags.clear();
     await database.close(async () => {
-      for (const fileName of [
-        ...AUXILIARY_DATABASE_FILE_NAMES,
-        MAIN_DATABASE_FILE_NAME,
-      ]) {
-        await services.databases.delete(fileName);
-      }
+      await deleteAllDatabases(services.databases);
       dispatch(dataErased());
       dispatch(refreshToday());
     });

@@ -1,8 +1,8 @@
 import { writeFileSync } from 'node:fs';
 import {
+  getUnreadableFileName,
   MAIN_DATABASE_FILE_NAME,
   UNDO_DATABASE_FILE_NAME,
-  UNREADABLE_DATABASE_FILE_NAME,
 } from '../../../src/database/fileNames';
 import { selectUndoTimestamps } from '../../../src/store/backup/backupSelectors';
 import { restoreBackup } from '../../../src/store/backup/restoreBackup';
@@ -21,6 +21,7 @@ import {
   toBackupContent,
 } from '../../backup/backupFixtures';
 import { createTestStore } from '../../support/createTestStore';
+import { addAccount } from './backupActions';
 
 const content = {
   ...toBackupContent(createPlaintextDocument()),
@@ -84,6 +85,15 @@ describe('a restore', () => {
     await restore(store);
 
     expect((await readSettings()).startedAt).not.toBeNull();
+  });
+
+  test('keeps an edit that was saved while it started in the undo copy', async () => {
+    const { store } = await createTestStore();
+
+    await Promise.all([restore(store), addAccount(store, 'Savings')]);
+
+    const [undoCopy] = await openUndoCopies(store);
+    expect(undoCopy.tables.accounts).toMatchObject([{ name: 'Savings' }]);
   });
 
   test('leaves no other file when it replaces nothing', async () => {
@@ -206,11 +216,27 @@ describe.each([
     await restore(store);
 
     const newFiles = services.databaseFiles.readFiles();
-    expect(newFiles[UNREADABLE_DATABASE_FILE_NAME]).toEqual(
+    expect(newFiles[getUnreadableFileName(0)]).toEqual(
       oldFiles[MAIN_DATABASE_FILE_NAME],
     );
     expect(await readTables()).toEqual(content.tables);
     expect(selectLoadStatus(store.getState())).toBe('ready');
+  });
+
+  test('a second restore keeps the file that the first set aside', async () => {
+    const { store, services, restart } = await createTestStore({
+      beforeLaunch,
+    });
+    const oldFiles = services.databaseFiles.readFiles();
+    await restore(store);
+    await beforeLaunch(services);
+
+    await restore(await restart());
+
+    expect(services.databaseFiles.readFiles()).toMatchObject({
+      [getUnreadableFileName(0)]: oldFiles[MAIN_DATABASE_FILE_NAME],
+      [getUnreadableFileName(1)]: expect.any(Buffer),
+    });
   });
 
   test('a failed restore changes no file', async () => {

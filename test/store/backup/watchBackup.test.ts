@@ -1,3 +1,5 @@
+import { UNDO_DATABASE_FILE_NAME } from '../../../src/database/fileNames';
+import { writeUndoCopy } from '../../../src/database/undoCopyRepository';
 import { selectIsBackupPending } from '../../../src/store/backup/backupSelectors';
 import {
   BACKUP_DEBOUNCE_MS,
@@ -110,4 +112,15 @@ test('calls neither Drive nor the network monitor with backup off', async () => 
 
   expect(device.services.backupStore.calls).toEqual([]);
   expect(device.services.network.callCount).toBe(0);
+});
+
+test('expires the undo copy of a restore that never finished', async () => {
+  const device = await createTestStore();
+  const { databases } = device.services;
+  await writeUndoCopy(databases, '2026-12-01T12:00:00.000Z', ['{}']);
+
+  const store = await relaunchWithWatcher(device);
+  await store.dispatch(closeApp());
+
+  expect(await databases.exists(UNDO_DATABASE_FILE_NAME)).toBe(false);
 });
