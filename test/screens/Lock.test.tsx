@@ -1,7 +1,10 @@
+import { writeFileSync } from 'node:fs';
 import { screen } from '@testing-library/react-native';
+import { MAIN_DATABASE_FILE_NAME } from '../../src/database/fileNames';
 import fixture from '../fixtures/household.json';
 import { renderApp } from '../support/renderApp';
 import { fill, findField, press, runAndSettle } from '../support/userActions';
+import { pickBackupFile, unlockBackup } from './backup/backupSteps';
 
 const LOCK_TITLE = 'Kinworth is locked';
 const TOTAL_LABEL = 'Net worth $313,125.61';
@@ -103,6 +106,56 @@ test('time spent in the passcode prompt does not lock again', async () => {
   await runAndSettle(() => services.lifecycle.setActivity('active'));
 
   expect(services.authenticator.promptMessages).toHaveLength(1);
+});
+
+test('leaving while a prompt is open still locks', async () => {
+  const app = await launchAndUnlock();
+  const { authenticator, clock, lifecycle } = app.services;
+  let finishPrompt;
+  authenticator.result = new Promise(resolve => (finishPrompt = resolve));
+  await press('Settings');
+  await press(/^App lock/);
+
+  await runAndSettle(() => lifecycle.setActivity('background'));
+  await runAndSettle(() => finishPrompt('cancelled'));
+  clock.advanceBy(60_000);
+  await runAndSettle(() => lifecycle.setActivity('active'));
+
+  expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+});
+
+describe('with a database that cannot be opened', () => {
+  async function relaunchWithDamagedDatabase(result) {
+    const app = await renderApp();
+    await press('Settings');
+    await press(/^App lock/);
+    await app.quit();
+    writeFileSync(
+      app.services.databaseFiles.getFilePath(MAIN_DATABASE_FILE_NAME),
+      'not a database'.repeat(100),
+    );
+    app.services.authenticator.result = result;
+    await app.restart();
+    return app;
+  }
+
+  test('the app still locks at launch', async () => {
+    await relaunchWithDamagedDatabase('cancelled');
+
+    expect(screen.getByText(LOCK_TITLE)).toBeOnTheScreen();
+  });
+
+  test('a restore keeps the lock on', async () => {
+    const app = await relaunchWithDamagedDatabase('authenticated');
+    await press('Restore a backup');
+    await pickBackupFile(app);
+    await unlockBackup();
+
+    await press('Restore this backup');
+    await screen.findByText('Backup restored');
+
+    expect((await app.readSettings()).appLock).toBe(true);
+  });
 });
 
 test('with the lock off, the background never locks', async () => {

@@ -23,8 +23,13 @@ const slice = createSlice({
     lockedAtLaunch: state => {
       state.status = 'lockedAtLaunch';
     },
-    unlocked: state => {
+    unlocked: (state, { payload: now }: PayloadAction<number>) => {
       state.status = 'unlocked';
+      // Android's passcode prompt sends the app to the background. Counting the
+      // time spent in it would lock the app again right after it was unlocked.
+      if (state.backgroundedAt !== null) {
+        state.backgroundedAt = now;
+      }
     },
     authenticationStarted: state => {
       state.isAuthenticating = true;

@@ -3,6 +3,7 @@ import { selectSettings } from '../selectors';
 import { updateSettings } from '../settings/updateSettings';
 import { toastShown } from '../toast/toastSlice';
 import type { AppThunk } from '../types';
+import { writeAppLockFlag } from './appLockFlag';
 import {
   authenticationEnded,
   authenticationStarted,
@@ -11,6 +12,7 @@ import {
   unlocked,
 } from './lockSlice';
 
+/** Unlocks the app on success, and when the device has no credential. */
 function authenticate(
   promptMessage: string,
 ): AppThunk<Promise<AuthenticationResult>> {
@@ -21,6 +23,9 @@ function authenticate(
     dispatch(authenticationStarted());
     const result = await services.authenticator.authenticate(promptMessage);
     dispatch(authenticationEnded());
+    if (result === 'authenticated' || result === 'notEnrolled') {
+      dispatch(unlocked(services.clock.getNow().getTime()));
+    }
     return result;
   };
 }
@@ -28,9 +33,6 @@ function authenticate(
 export function unlockApp(): AppThunk<Promise<AuthenticationResult>> {
   return async dispatch => {
     const result = await dispatch(authenticate('Unlock Kinworth'));
-    if (result === 'authenticated' || result === 'notEnrolled') {
-      dispatch(unlocked());
-    }
     if (result === 'notEnrolled') {
       dispatch(
         toastShown({
@@ -47,7 +49,7 @@ export function unlockApp(): AppThunk<Promise<AuthenticationResult>> {
 export function setAppLock(
   appLock: boolean,
 ): AppThunk<Promise<AuthenticationResult>> {
-  return async dispatch => {
+  return async (dispatch, _, { services }) => {
     const promptResult = await dispatch(
       authenticate(appLock ? 'Turn on app lock' : 'Turn off app lock'),
     );
@@ -56,8 +58,11 @@ export function setAppLock(
       !appLock && promptResult === 'notEnrolled'
         ? 'authenticated'
         : promptResult;
-    if (result === 'authenticated') {
-      await dispatch(updateSettings({ appLock }));
+    if (
+      result === 'authenticated' &&
+      (await dispatch(updateSettings({ appLock })))
+    ) {
+      await writeAppLockFlag(services.flags, appLock);
     }
     return result;
   };
@@ -68,17 +73,10 @@ export function watchBackgroundTime(): AppThunk<() => void> {
   return (dispatch, getState, { services: { clock, lifecycle } }) =>
     lifecycle.subscribe(activity => {
       const now = clock.getNow().getTime();
-      const state = getState();
       if (activity === 'active') {
         dispatch(foregroundEntered(now));
       }
-      // Android's passcode prompt sends the app to the background. Counting
-      // that time would lock the app again right after it was unlocked.
-      if (
-        activity === 'background' &&
-        selectSettings(state).appLock &&
-        !state.lock.isAuthenticating
-      ) {
+      if (activity === 'background' && selectSettings(getState()).appLock) {
         dispatch(backgroundEntered(now));
       }
     });

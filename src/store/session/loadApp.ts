@@ -3,12 +3,24 @@ import { NewerSchemaError } from '../../database/migrations/migrateDatabase';
 import { readSettings } from '../../database/settingsRepository';
 import { buildHousehold } from '../../domain/household/applyChangeSet';
 import { householdLoaded } from '../household/householdSlice';
+import { readAppLockFlag } from '../lock/appLockFlag';
 import { lockedAtLaunch } from '../lock/lockSlice';
 import { loadPreferences } from '../preferences/preferenceThunks';
 import { selectLoadStatus, selectSettings } from '../selectors';
 import { settingsStored } from '../settings/settingsSlice';
 import type { AppThunk } from '../types';
 import { databaseOpened, databaseOpenFailed } from './sessionSlice';
+
+/** Without this, a restore over an unreadable database would drop the lock. */
+function recoverAppLock(): AppThunk {
+  return async (dispatch, getState, { services }) => {
+    const settings = selectSettings(getState());
+    if (!settings.appLock && (await readAppLockFlag(services.flags))) {
+      dispatch(settingsStored({ ...settings, appLock: true }));
+      dispatch(lockedAtLaunch());
+    }
+  };
+}
 
 /** Reads the settings first, so that a screen can show while the rows load. */
 export function loadApp(): AppThunk {
@@ -27,6 +39,7 @@ export function loadApp(): AppThunk {
         dispatch(householdLoaded({ household, settings }));
       });
     } catch (error) {
+      await dispatch(recoverAppLock());
       dispatch(
         databaseOpenFailed(
           error instanceof NewerSchemaError ? 'newerSchema' : 'unreadable',
