@@ -23,9 +23,12 @@ function describeIssue(issue: BackupIssue, unsentSince: string): FailureText {
     case 'unavailable':
     case 'damagedTransfer':
     case 'notFound':
-    case 'deviceStorage':
       return describeRetry(
         'It did not reach Google Drive. Your data is safe on this phone.',
+      );
+    case 'deviceStorage':
+      return describeRetry(
+        'This phone’s storage may be full. Free up some space.',
       );
     default:
       return FAILURE_TEXTS[issue];

@@ -23,6 +23,8 @@ export function loadKey(): AppThunk<Promise<BackupKey | null>> {
  */
 export function enableBackup(key: BackupKey): AppThunk<Promise<boolean>> {
   return async (dispatch, _, { services }) => {
+    // A keychain item that cannot be read must still be replaceable.
+    const previousKey = await dispatch(loadKey()).catch(() => null);
     await storeBackupKey(services.keyStore, key);
     const now = services.clock.getNow().toISOString();
     const isSaved = await dispatch(
@@ -37,6 +39,8 @@ export function enableBackup(key: BackupKey): AppThunk<Promise<boolean>> {
     if (isSaved) {
       dispatch(backupFailureCleared());
       void dispatch(sendBackup());
+    } else if (previousKey) {
+      await storeBackupKey(services.keyStore, previousKey);
     }
     return isSaved;
   };

@@ -1,6 +1,6 @@
 import type { BackupStore } from '../../services/BackupStore';
 import { selectSettings } from '../selectors';
-import { updateSettings } from '../settings/updateSettings';
+import { updateSettingsInBackground } from '../settings/updateSettings';
 import type { AppThunk } from '../types';
 import { BackupPreconditionError, toBackupFailure } from './backupFailure';
 
@@ -17,7 +17,7 @@ export function requestDrive<Result>(
     } catch (error) {
       const { backupEnabled } = selectSettings(getState());
       if (backupEnabled && toBackupFailure(error) === 'revoked') {
-        await dispatch(updateSettings({ backupEnabled: false }));
+        await dispatch(updateSettingsInBackground({ backupEnabled: false }));
       }
       throw error;
     }

@@ -7,7 +7,7 @@ import { loadBackupKey } from '../../backup/storedBackupKey';
 import type { Settings } from '../../domain/household/settings';
 import { createEditContext } from '../createEditContext';
 import { selectSettings } from '../selectors';
-import { updateSettings } from '../settings/updateSettings';
+import { updateSettingsInBackground } from '../settings/updateSettings';
 import type { AppThunk, RootState } from '../types';
 import { BackupPreconditionError, toBackupFailure } from './backupFailure';
 import {
@@ -54,7 +54,7 @@ function uploadSnapshot(snapshot: RootState): AppThunk {
           fileId: getUpdatableFileId(settings, today),
         });
         await dispatch(
-          updateSettings(current =>
+          updateSettingsInBackground(current =>
             hasSameBackupSetup(settings, current)
               ? {
                   driveFileId,

@@ -150,6 +150,18 @@ describe('with backup on', () => {
     ).toHaveLength(2);
   });
 
+  test('a passphrase change that is not saved keeps the earlier key', async () => {
+    const { services } = await renderWithBackupOn();
+    const earlierKey = services.keyStore.key;
+    await press('Change passphrase');
+    services.databases.isFailingWrites = true;
+    await submitPassphrase('Save passphrase', 'another passphrase');
+
+    await press('Go back without saving');
+
+    expect(services.keyStore.key).toBe(earlierKey);
+  });
+
   test('Disconnect signs out, forgets the key and keeps the files', async () => {
     const { services } = await renderWithBackupOn();
 

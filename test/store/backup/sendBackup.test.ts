@@ -241,6 +241,16 @@ describe('failures', () => {
     expect(selectBackupIssue((await restart()).getState())).toBe('revoked');
   });
 
+  test('a failed settings write shows a notice and does not block the app', async () => {
+    const { store, services } = await createBackedUpStore();
+
+    services.databases.isFailingWrites = true;
+    await store.dispatch(sendBackup());
+
+    expect(selectBackupIssue(store.getState())).toBe('deviceStorage');
+    expect(store.getState().session.hasWriteFailure).toBe(false);
+  });
+
   test('a key that belongs to another salt counts as missing', async () => {
     const { store, services } = await createBackedUpStore();
     const otherDevice = await createBackedUpStore();
