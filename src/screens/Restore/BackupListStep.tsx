@@ -1,4 +1,4 @@
-import { FlatList } from 'react-native';
+import { FlatList, type ListRenderItemInfo } from 'react-native';
 import { Badge } from '../../components/Badge/Badge';
 import { Button } from '../../components/Button/Button';
 import { CardSegment } from '../../components/Card/CardSegment';
@@ -31,6 +31,27 @@ export function BackupListStep({
   const { formatTimestamp } = useFormatters();
   const contentStyle = useScreenContentStyle();
 
+  function renderBackup({ item, index }: ListRenderItemInfo<RemoteBackup>) {
+    const isLatest = index === 0;
+    const time = formatTimestamp(item.modifiedAt);
+    const size = formatByteCount(item.byteCount, region.decimalSeparator);
+    return (
+      <CardSegment isFirst={isLatest} isLast={index === backups.length - 1}>
+        <Row
+          leading={
+            <IconTile icon="lock" tone={isLatest ? 'positive' : 'neutral'} />
+          }
+          title={time}
+          subtitle={size}
+          trailing={isLatest && <Badge label="Latest" tone="positive" />}
+          accessibilityLabel={`${time}, ${size}${isLatest ? ', latest' : ''}`}
+          hasChevron
+          onPress={() => onSelect(item)}
+        />
+      </CardSegment>
+    );
+  }
+
   if (backups.length === 0) {
     return (
       <StepPage
@@ -51,28 +72,7 @@ export function BackupListStep({
         keyExtractor={backup => backup.id}
         contentContainerStyle={contentStyle}
         ListHeaderComponent={<GroupLabel label="Backups in Google Drive" />}
-        renderItem={({ item, index }) => (
-          <CardSegment
-            isFirst={index === 0}
-            isLast={index === backups.length - 1}>
-            <Row
-              leading={
-                <IconTile
-                  icon="lock"
-                  tone={index === 0 ? 'positive' : 'neutral'}
-                />
-              }
-              title={formatTimestamp(item.modifiedAt)}
-              subtitle={formatByteCount(
-                item.byteCount,
-                region.decimalSeparator,
-              )}
-              trailing={index === 0 && <Badge label="Latest" tone="positive" />}
-              hasChevron
-              onPress={() => onSelect(item)}
-            />
-          </CardSegment>
-        )}
+        renderItem={renderBackup}
       />
     </Screen>
   );

@@ -8,6 +8,7 @@ import { Row } from '../../components/Row/Row';
 import { StatusMessage } from '../../components/StatusMessage/StatusMessage';
 import { formatCount } from '../../domain/formatting/textFormatters';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useBackButton } from '../../hooks/useBackButton';
 import { useAppSelector } from '../../hooks/useStore';
 import {
   toBackupFailure,
@@ -39,6 +40,8 @@ export function DoneStep({
   const offersBackup = !isUndo && !backupEnabled;
   const title = isUndo ? 'Your earlier data is back' : 'Backup restored';
   useAnnouncement(title);
+  // After First run no screen is left underneath, so going back would quit.
+  useBackButton(onFinish);
 
   async function handleTurnOn(backup: DecryptedBackup) {
     setFailure(null);

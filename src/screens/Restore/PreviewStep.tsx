@@ -63,11 +63,6 @@ export function PreviewStep({ candidate, onConfirm }: PreviewStepProps) {
         }
         message={`Total ${formatMoney(total)}`}
       />
-      <CountTable
-        currentTables={isUnreadable ? null : tables}
-        restoredTables={content.tables}
-        restoredLabel={isUndo ? 'Before' : 'Backup'}
-      />
       {replacesData && (
         <Notice
           title="Restoring replaces everything on this phone."
@@ -77,6 +72,11 @@ export function PreviewStep({ candidate, onConfirm }: PreviewStepProps) {
       {isUnreadable && (
         <Notice message="The data that Kinworth could not open is set aside on this phone, not deleted." />
       )}
+      <CountTable
+        currentTables={isUnreadable ? null : tables}
+        restoredTables={content.tables}
+        restoredLabel={isUndo ? 'Before' : 'Backup'}
+      />
     </StepPage>
   );
 }

@@ -1,3 +1,4 @@
+import { useCallback } from 'react';
 import type { ScreenProps } from '../../navigation/routes';
 import { BackupListStep } from './BackupListStep';
 import { DoneStep } from './DoneStep';
@@ -11,6 +12,10 @@ import { useRestoreFlow } from './useRestoreFlow';
 export function RestoreScreen({ navigation, route }: ScreenProps<'Restore'>) {
   const { step, task, ...flow } = useRestoreFlow(
     route.params?.source === 'undo',
+  );
+  const handleFinish = useCallback(
+    () => navigation.popTo('Dashboard'),
+    [navigation],
   );
 
   if (task) {
@@ -56,7 +61,7 @@ export function RestoreScreen({ navigation, route }: ScreenProps<'Restore'>) {
         <DoneStep
           candidate={step.candidate}
           onTurnOnBackup={flow.turnOnBackup}
-          onFinish={() => navigation.popTo('Dashboard')}
+          onFinish={handleFinish}
         />
       );
     case 'failure':

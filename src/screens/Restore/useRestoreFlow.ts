@@ -14,6 +14,7 @@ import {
   pickBackup,
 } from '../../store/backup/restoreSources';
 import { discardUndoCopy, openUndoCopy } from '../../store/backup/undoCopies';
+import { toastShown } from '../../store/toast/toastSlice';
 import type {
   DecryptedBackup,
   RestoreCandidate,
@@ -35,7 +36,12 @@ export function useRestoreFlow(isUndo: boolean) {
     const title = 'Looking for your backups';
     return runTask({ title, isCancellable: true }, async () => {
       await drive.connect();
-      return { name: 'list', backups: await dispatch(listDriveBackups()) };
+      const backups = await dispatch(listDriveBackups());
+      if (backups.length === 0) {
+        // Android offers no choice of account while one is signed in.
+        drive.release();
+      }
+      return { name: 'list', backups };
     });
   }
 
@@ -106,7 +112,11 @@ export function useRestoreFlow(isUndo: boolean) {
     if (source === 'file') {
       await drive.connect();
     }
-    return dispatch(enableBackup(key));
+    const isEnabled = await dispatch(enableBackup(key));
+    if (isEnabled) {
+      dispatch(toastShown({ message: 'Backup is on' }));
+    }
+    return isEnabled;
   }
 
   const handleMount = useEffectEvent(() => {

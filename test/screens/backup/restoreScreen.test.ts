@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import { writeFileSync } from 'node:fs';
+import { BackHandler } from 'react-native';
 import { MAIN_DATABASE_FILE_NAME } from '../../../src/database/fileNames';
 import {
   alterCiphertext,
@@ -12,7 +13,7 @@ import {
 } from '../../backup/backupFixtures';
 import { decryptWithNode, encryptWithNode } from '../../backup/referenceCipher';
 import { renderApp } from '../../support/renderApp';
-import { findControl, press } from '../../support/userActions';
+import { findControl, press, runAndSettle } from '../../support/userActions';
 import {
   openBackupScreen,
   pickBackupFile,
@@ -163,6 +164,15 @@ describe('from Google Drive', () => {
     ).toBeOnTheScreen();
   });
 
+  test('signs out of an empty Drive, so that another account can be chosen', async () => {
+    const { services } = await renderRestoreScreen();
+
+    await press(FROM_DRIVE);
+    await screen.findByText('No backups in this Drive');
+
+    expect(services.backupStore.hasGrant).toBe(false);
+  });
+
   test('can be tried again after being offline', async () => {
     const { services } = await renderRestoreScreen();
     services.backupStore.putFile('backup.json', FIXTURE_BACKUP);
@@ -191,8 +201,9 @@ describe('from Google Drive', () => {
 
   test('signs out when the user leaves with backup off', async () => {
     const { services } = await renderRestoreScreen();
+    services.backupStore.putFile('backup.json', FIXTURE_BACKUP);
     await press(FROM_DRIVE);
-    await screen.findByText('No backups in this Drive');
+    await findControl(/^Today.*, latest$/);
 
     await press('Back');
     await press('Back');
@@ -231,6 +242,21 @@ test('restores over a database that cannot be opened', async () => {
 
   await press('Restore this backup');
   await press('Not now');
+
+  expect(await findControl(/^Family brokerage/)).toBeOnTheScreen();
+});
+
+test("Android's back button opens the Dashboard after a first restore", async () => {
+  const addListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await renderApp({ isFirstRun: true });
+  await press('Restore a backup');
+  await pickBackupFile(app);
+  await unlockBackup();
+  await press('Restore this backup');
+  await screen.findByText('Backup restored');
+
+  const [, handleBackPress] = addListener.mock.lastCall;
+  await runAndSettle(handleBackPress);
 
   expect(await findControl(/^Family brokerage/)).toBeOnTheScreen();
 });
