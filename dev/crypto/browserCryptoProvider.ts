@@ -1,17 +1,29 @@
 import { scryptAsync } from '@noble/hashes/scrypt.js';
+import { forEachChunk } from '../../src/backup/forEachChunk';
 import {
   KEY_BYTE_COUNT,
   SCRYPT_PARAMETERS,
   type CryptoProvider,
 } from '../../src/services/CryptoProvider';
 
-function decodeBase64(text: string): Uint8Array {
+/** A multiple of 4, so that each chunk of base64 decodes on its own. */
+const CHUNK_LENGTH = 128 * 1024;
+
+function decodeBase64(text: string): Uint8Array<ArrayBuffer> {
   const binary = atob(text);
   const bytes = new Uint8Array(binary.length);
   for (let index = 0; index < binary.length; index++) {
     bytes[index] = binary.charCodeAt(index);
   }
   return bytes;
+}
+
+async function decodeLargeBase64(text: string): Promise<ArrayBuffer> {
+  const chunks: BlobPart[] = [];
+  await forEachChunk(text.length, CHUNK_LENGTH, (start, end) =>
+    chunks.push(decodeBase64(text.slice(start, end))),
+  );
+  return new Blob(chunks).arrayBuffer();
 }
 
 /** For salts, nonces and keys. Large values go through `encodeLargeBase64`. */
@@ -23,7 +35,10 @@ function encodeBase64(bytes: Uint8Array): string {
 function encodeLargeBase64(bytes: ArrayBuffer): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
-    reader.onload = () => resolve(String(reader.result).split(',')[1]);
+    reader.onload = () => {
+      const dataUrl = String(reader.result);
+      resolve(dataUrl.slice(dataUrl.indexOf(',') + 1));
+    };
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(new Blob([bytes]));
   });
@@ -62,7 +77,7 @@ export const browserCryptoProvider: CryptoProvider = {
   async decrypt(ciphertext, key, nonce) {
     const algorithm = createAlgorithm(nonce);
     const cryptoKey = await importKey(key, 'decrypt');
-    const bytes = decodeBase64(ciphertext);
+    const bytes = await decodeLargeBase64(ciphertext);
     return crypto.subtle.decrypt(algorithm, cryptoKey, bytes).then(
       plaintext => new TextDecoder().decode(plaintext),
       () => null,

@@ -89,12 +89,8 @@ export async function createBackupFile(
   const chunks = await serializeBackupContent(content, onProgress);
   const nonce = cryptoProvider.generateRandomBytes(NONCE_BYTE_COUNT);
   const ciphertext = await cryptoProvider.encrypt(chunks, key, nonce);
-  const text = JSON.stringify({
-    format: FORMAT_VERSION,
-    salt,
-    nonce,
-    ciphertext,
-  });
+  // Base64 needs no escaping, and JSON.stringify would scan it in one block.
+  const text = `{"format":${FORMAT_VERSION},"salt":"${salt}","nonce":"${nonce}","ciphertext":"${ciphertext}"}`;
   assertBackupSize(text.length);
   return text;
 }

@@ -4,13 +4,15 @@ import {
   TAG_BYTE_COUNT,
   type CryptoProvider,
 } from '../services/CryptoProvider';
-import { yieldToEventLoop } from '../services/yieldToEventLoop';
+import { forEachInSlices } from '../services/forEachInSlices';
+import { forEachChunk } from './forEachChunk';
 
 const ALGORITHM = 'aes-256-gcm';
 const CIPHER_OPTIONS = { authTagLength: TAG_BYTE_COUNT };
 /** The parameters need 32 MiB plus overhead, which exceeds the default limit. */
 const SCRYPT_OPTIONS = { ...SCRYPT_PARAMETERS, maxmem: 64 * 1024 * 1024 };
-const DECRYPTION_CHUNK_BYTE_COUNT = 256 * 1024;
+/** A multiple of 4, so that each chunk of base64 decodes on its own. */
+const CHUNK_LENGTH = 128 * 1024;
 
 interface BufferInstance<Bytes> {
   readonly length: number;
@@ -62,6 +64,15 @@ export function createCryptoProvider<Bytes extends BufferInstance<Bytes>>(
 ): CryptoProvider {
   const decodeBase64 = (text: string) => bufferClass.from(text, 'base64');
 
+  /** The phone's Buffer copies the decoded bytes one by one in JavaScript. */
+  async function decodeLargeBase64(text: string): Promise<Bytes> {
+    const buffers: Bytes[] = [];
+    await forEachChunk(text.length, CHUNK_LENGTH, (start, end) =>
+      buffers.push(decodeBase64(text.slice(start, end))),
+    );
+    return bufferClass.concat(buffers);
+  }
+
   return {
     generateRandomBytes(byteCount) {
       return cryptoModule.randomBytes(byteCount).toString('base64');
@@ -88,16 +99,15 @@ export function createCryptoProvider<Bytes extends BufferInstance<Bytes>>(
         CIPHER_OPTIONS,
       );
       const buffers: Bytes[] = [];
-      for (const chunk of plaintextChunks) {
-        buffers.push(cipher.update(chunk, 'utf8'));
-        await yieldToEventLoop();
-      }
+      await forEachInSlices(plaintextChunks, chunk =>
+        buffers.push(cipher.update(chunk, 'utf8')),
+      );
       buffers.push(cipher.final(), cipher.getAuthTag());
       return bufferClass.concat(buffers).toString('base64');
     },
 
     async decrypt(ciphertext, key, nonce) {
-      const bytes = decodeBase64(ciphertext);
+      const bytes = await decodeLargeBase64(ciphertext);
       const tagOffset = bytes.length - TAG_BYTE_COUNT;
       if (tagOffset < 0) {
         return null;
@@ -111,15 +121,11 @@ export function createCryptoProvider<Bytes extends BufferInstance<Bytes>>(
       decipher.setAuthTag(bytes.subarray(tagOffset));
 
       const chunks: string[] = [];
-      let start = 0;
-      while (start < tagOffset) {
-        const end = Math.min(start + DECRYPTION_CHUNK_BYTE_COUNT, tagOffset);
+      await forEachChunk(tagOffset, CHUNK_LENGTH, (start, end) =>
         chunks.push(
           decipher.update(bytes.subarray(start, end), 'binary', 'utf8'),
-        );
-        start = end;
-        await yieldToEventLoop();
-      }
+        ),
+      );
       try {
         chunks.push(decipher.final('utf8'));
       } catch {

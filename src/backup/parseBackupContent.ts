@@ -9,6 +9,7 @@ import {
 } from '../domain/household/entities';
 import type { RowByTable, TableName } from '../domain/household/household';
 import type { ProgressListener } from '../services/progress';
+import { yieldToEventLoop } from '../services/yieldToEventLoop';
 import {
   createRowCounter,
   BACKUP_SCHEMA_VERSION,
@@ -46,11 +47,14 @@ export async function parseBackupContent(
   plaintext: string,
   onProgress: ProgressListener,
 ): Promise<BackupContent> {
+  // JSON.parse cannot be split, so it gets an event loop task of its own.
+  await yieldToEventLoop();
   const document = parseVersionedJson(
     plaintext,
     { field: 'schemaVersion', latest: BACKUP_SCHEMA_VERSION },
     plaintextSchema,
   );
+  await yieldToEventLoop();
   const reportRows = createRowCounter(document, onProgress);
   const integrityChecks = createIntegrityChecks();
 

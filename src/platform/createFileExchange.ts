@@ -12,7 +12,7 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { Platform } from 'react-native';
-import { toByteArray } from 'react-native-quick-base64';
+import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import Share from 'react-native-share';
 import type {
   FileExchange,
@@ -76,7 +76,9 @@ async function pickFile(): Promise<PickedFile | null> {
 async function shareFile(file: SharedFile): Promise<'shared' | 'cancelled'> {
   const path = `${TEMPORARY_DIRECTORY}/${file.fileName}`;
   await mkdir(TEMPORARY_DIRECTORY);
-  await writeFile(path, file.content, 'utf8');
+  // With 'utf8', writeFile converts in JavaScript and blocks the UI for seconds.
+  const bytes = new TextEncoder().encode(file.content);
+  await writeFile(path, fromByteArray(bytes), 'base64');
   const { success } = await Share.open({
     url: `file://${encodeURI(path)}`,
     type: file.mimeType,

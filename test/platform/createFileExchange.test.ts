@@ -17,6 +17,7 @@ jest.mock('@react-native-documents/picker', () => ({
   isErrorWithCode: error => 'code' in error,
 }));
 jest.mock('react-native-quick-base64', () => ({
+  fromByteArray: bytes => Buffer.from(bytes).toString('base64'),
   toByteArray: text => Buffer.from(text, 'base64'),
 }));
 jest.mock('react-native-share', () => ({ open: jest.fn() }));
