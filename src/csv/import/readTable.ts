@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
-import { yieldToEventLoop } from '../../services/yieldToEventLoop';
+import { forEachInSlices } from '../../services/forEachInSlices';
 import type { ProgressListener } from '../../services/progress';
+import { yieldToEventLoop } from '../../services/yieldToEventLoop';
 import { isDateLike } from './cells/dateCells';
 import { isNumberCell } from './cells/numberCells';
 import { ImportFileError, MAX_ROW_COUNT } from './importProblems';
@@ -27,32 +28,45 @@ interface Dialect {
   readonly newline: '\n' | '\r';
 }
 
+interface DialectScore {
+  readonly delimiter: string;
+  readonly dateCount: number;
+  readonly numberCount: number;
+  readonly cellCount: number;
+}
+
 interface ChunkRow {
   readonly cells: string[];
   readonly endIndex: number;
   readonly hasQuoteError: boolean;
 }
 
+function countCells(sample: string, dialect: Dialect): DialectScore {
+  const cells = Papa.parse<string[]>(sample, { ...dialect })
+    .data.filter(row => row.length > 1)
+    .flat()
+    .map(cell => cell.trim());
+  return {
+    delimiter: dialect.delimiter,
+    dateCount: cells.filter(isDateLike).length,
+    numberCount: cells.filter(isNumberCell).length,
+    cellCount: cells.length,
+  };
+}
+
 /**
  * Chooses the delimiter that isolates the most dates, then numbers, then cells.
  * Papa Parse's guess compares cell counts, which decimal commas and titles skew.
  */
-function detectDialect(text: string): Dialect {
+async function detectDialect(text: string): Promise<Dialect> {
   const sample = text.slice(0, SAMPLE_LENGTH);
   // Splitting at LF also handles CRLF and a mix of both: cells are trimmed.
   const newline = Papa.parse(sample).meta.linebreak === '\r' ? '\r' : '\n';
-  const [best] = DELIMITERS.map(delimiter => {
-    const cells = Papa.parse<string[]>(sample, { delimiter, newline })
-      .data.filter(row => row.length > 1)
-      .flat()
-      .map(cell => cell.trim());
-    return {
-      delimiter,
-      dateCount: cells.filter(isDateLike).length,
-      cellCount: cells.length,
-      numberCount: cells.filter(isNumberCell).length,
-    };
-  }).sort(
+  const scores: DialectScore[] = [];
+  await forEachInSlices(DELIMITERS, delimiter =>
+    scores.push(countCells(sample, { delimiter, newline })),
+  );
+  const [best] = scores.sort(
     (first, second) =>
       second.dateCount - first.dateCount ||
       second.numberCount - first.numberCount ||
@@ -97,7 +111,7 @@ export async function readTable(
   text: string,
   onProgress?: ProgressListener,
 ): Promise<Table> {
-  const dialect = detectDialect(text);
+  const dialect = await detectDialect(text);
   const rows: TableRow[] = [];
   let line = 1;
   let start = 0;

@@ -70,6 +70,17 @@ describe('a new investment', () => {
     expect(plan.holdings[0].paidInQuestion).toBeUndefined();
   });
 
+  test.each([
+    ['a monthly payment', '50', 0n],
+    ['all that was paid in', '900', 100_00n],
+  ])('takes a first contribution for %s', async (_, amount, expectedGain) => {
+    const { summary } = await importCsv(
+      `Date,Holding,Value,Contribution\n2026-01-31,Fund,1000,${amount}`,
+    );
+
+    expect(summary.gain).toBe(expectedGain);
+  });
+
   test('needs a value besides its contributions', async () => {
     const { problems, household } = await importCsv(
       'Date,Holding,Type,Amount\n2026-01-31,Fund,Contribution,100',

@@ -53,20 +53,25 @@ function isNumericDate(cell: string): boolean {
  * A year or a serial number is a date only where it cannot be an amount: below
  * a heading such as "Date", or in a first row of years.
  */
-function classifyWithNumericDates(sample: readonly TableRow[]): CellKind[][] {
+function markNumericDates(
+  sample: readonly TableRow[],
+  grid: readonly CellKind[][],
+): CellKind[][] {
   const dateIndexes = new Set<number>();
   let hasSeenNumbers = false;
-  return sample.map(({ cells }) => {
-    const numbers = cells.filter(isNumberCell);
+  return grid.map((kinds, rowIndex) => {
+    const cells = sample[rowIndex]?.cells ?? [];
+    const numbers = cells.filter((_, index) => kinds[index] === 'number');
     const isYearRow =
       !hasSeenNumbers && numbers.length >= 2 && numbers.every(isYear);
     hasSeenNumbers ||= numbers.length >= 2;
-    return cells.slice(0, MAX_SAMPLE_COLUMN_COUNT).map((cell, index) => {
-      if (isDateHeading(cell)) {
+    return kinds.map((kind, index) => {
+      const cell = cells[index] ?? '';
+      if (kind === 'text' && isDateHeading(cell)) {
         dateIndexes.add(index);
       }
       const isDate = dateIndexes.has(index) || isYearRow;
-      return isDate && isNumericDate(cell) ? 'date' : classifyCell(cell);
+      return isDate && isNumericDate(cell) ? 'date' : kind;
     });
   });
 }
@@ -172,11 +177,12 @@ export async function detectGridLayout(
   rows: readonly TableRow[],
   sample: readonly TableRow[],
 ): Promise<Layout | undefined> {
-  const grid = sample.map(({ cells }) =>
-    cells.slice(0, MAX_SAMPLE_COLUMN_COUNT).map(classifyCell),
+  const grid: CellKind[][] = [];
+  await forEachInSlices(sample, ({ cells }) =>
+    grid.push(cells.slice(0, MAX_SAMPLE_COLUMN_COUNT).map(classifyCell)),
   );
   return (
     (await detectInGrid(rows, grid)) ??
-    detectInGrid(rows, classifyWithNumericDates(sample))
+    detectInGrid(rows, markNumericDates(sample, grid))
   );
 }

@@ -2,17 +2,12 @@ import type { CalendarDate } from '../../../domain/dates/calendarDate';
 import { getHoldingKind } from '../../../domain/figures/holdingKind';
 import { checkAmounts } from '../../../domain/holdings/checkAmounts';
 import {
-  ESTIMATED_NOTE,
   getEarlierHistoryFacts,
   planEarlierContributions,
   spreadContributions,
 } from '../../../domain/holdings/earlierHistory';
 import { buildCashFlows, sumCashFlows } from '../../../domain/holdings/records';
 import { isRefusal } from '../../../domain/holdings/refusal';
-import {
-  calculateTradeAmount,
-  getUnitChange,
-} from '../../../domain/holdings/unitChange';
 import {
   mergeChangeSets,
   type ChangeSet,
@@ -21,6 +16,7 @@ import {
 import type { CashFlow, Valuation } from '../../../domain/household/entities';
 import { compareValuations } from '../../../domain/household/rowOrder';
 import { toCents, type Cents } from '../../../domain/numbers/money';
+import { estimateTrades } from './estimateTrades';
 import type { HoldingTarget } from './holdingTarget';
 import type { ValuationPlan } from './planValuations';
 
@@ -49,36 +45,6 @@ interface EstimateInput {
 }
 
 /**
- * A change of the unit count is a trade at that date's price. A value that
- * rises from 0 was paid in, and one that drops to 0 was taken out.
- */
-function estimateTradeAmount(
-  previous: Valuation,
-  { units, price, value }: Valuation,
-): Cents {
-  if (price === null) {
-    const [before, after] = [toCents(previous.value), toCents(value)];
-    return before === 0n || after === 0n ? after - before : 0n;
-  }
-  const change = getUnitChange(previous.units, units);
-  return change ? calculateTradeAmount(change, price) : 0n;
-}
-
-function estimateTrades(
-  valuations: readonly Valuation[],
-  context: EditContext,
-): CashFlow[] {
-  const cashFlows = valuations.flatMap((valuation, index) => {
-    const previous = valuations[index - 1];
-    const amount = previous ? estimateTradeAmount(previous, valuation) : 0n;
-    const { holdingId, date } = valuation;
-    const fields = { holdingId, date, amount, note: ESTIMATED_NOTE };
-    return buildCashFlows(fields, context);
-  });
-  return isRefusal(checkAmounts({ saved: { cashFlows } })) ? [] : cashFlows;
-}
-
-/**
  * Sheets write 0 before a holding starts and after it ends. `ending` is the
  * last valuation of `held` and the first 0 after it.
  */
@@ -93,13 +59,29 @@ function findHeldPeriod(valuations: readonly Valuation[]) {
       };
 }
 
+/**
+ * Returns the part of the first value that was paid in before the file starts.
+ * Cash flows before that value, or worth half of it, are the whole history; a
+ * smaller one on its date is only that month's payment.
+ */
+function getOpeningBalance(
+  first: Valuation,
+  cashFlows: readonly CashFlow[] = [],
+): Cents {
+  const value = toCents(first.value);
+  const paidIn = sumCashFlows(cashFlows.filter(row => row.date === first.date));
+  const isWholeHistory =
+    cashFlows.some(({ date }) => date < first.date) || paidIn * 2n >= value;
+  return isWholeHistory ? 0n : value - paidIn;
+}
+
 function estimateForNewHolding(
   { target, valuations, addedCashFlows, totalPaidIn }: EstimateInput,
   context: EditContext,
 ): Estimates {
   const { held, ending } = findHeldPeriod(valuations.added);
   const [first, ...later] = held;
-  if (!first || addedCashFlows?.some(({ date }) => date <= first.date)) {
+  if (!first) {
     return { changes: {} };
   }
   const { holdingId, date } = first;
@@ -110,7 +92,8 @@ function estimateForNewHolding(
     return { saved: { cashFlows } };
   };
   if (addedCashFlows || target.holding.isCashBalance) {
-    return { changes: save(firstValue, []) };
+    const changes = save(getOpeningBalance(first, addedCashFlows), []);
+    return { changes: isRefusal(checkAmounts(changes)) ? {} : changes };
   }
 
   const trades = estimateTrades(held, context);
