@@ -1,46 +1,23 @@
 import { expect, test } from '../support/chromium/fixtures';
 import type { PreviewPage } from '../support/chromium/PreviewPage';
+import {
+  addAccountWithHolding,
+  expectFigures,
+  fillFields,
+  withHolding,
+} from './previewActions';
 
-const startsWith = (name: string) => new RegExp(`^${name},`);
-
-async function addAccount(
-  preview: PreviewPage,
-  type: string,
-  name: string,
-  holdingFields: Record<string, string>,
-) {
-  await preview.press('Add account');
-  await preview.fill('Name', name);
-  await preview.press(type);
-  await preview.press('Save');
-
-  await preview.press(startsWith(name));
-  await preview.press('Add holding');
-  for (const [label, text] of Object.entries(holdingFields)) {
-    await preview.fill(label, text);
-  }
-  await preview.press('Save');
-  await expect(
-    preview.getControl(startsWith(holdingFields.Name)),
-  ).toBeVisible();
-  await preview.press('Back');
-}
-
-async function updateHolding(
+function updateHolding(
   preview: PreviewPage,
   accountName: string,
   holdingName: string,
   fields: Record<string, string>,
 ) {
-  await preview.press(startsWith(accountName));
-  await preview.press(startsWith(holdingName));
-  await preview.press('Update value');
-  for (const [label, text] of Object.entries(fields)) {
-    await preview.fill(label, text);
-  }
-  await preview.press('Save');
-  await preview.press('Back');
-  await preview.press('Back');
+  return withHolding(preview, accountName, holdingName, async () => {
+    await preview.press('Update value');
+    await fillFields(preview, fields);
+    await preview.press('Save');
+  });
 }
 
 test('a new user enters a household, updates it and reloads', async ({
@@ -51,27 +28,47 @@ test('a new user enters a household, updates it and reloads', async ({
   await preview.press('Start');
   await expect(page.getByLabel('Total value $0.00')).toBeVisible();
 
-  await addAccount(preview, 'Broker', 'Shares', {
-    Name: 'World fund',
-    Units: '10',
-    Price: '25',
-  });
-  await addAccount(preview, 'Pension', 'Work pension', {
-    Name: 'Plan',
-    Value: '10,000',
-  });
-  await addAccount(preview, 'Bank', 'Everyday', {
-    Name: 'Balance',
-    Value: '2,450.75',
-  });
-  await addAccount(preview, 'Property', 'Home', {
-    Name: 'House',
-    Value: '300000',
-  });
-  await addAccount(preview, 'Loan', 'Mortgage', {
-    Name: 'Home loan',
-    'Amount owed': '200000',
-  });
+  await addAccountWithHolding(
+    preview,
+    { name: 'Shares', type: 'Broker' },
+    {
+      Name: 'World fund',
+      Units: '10',
+      Price: '25',
+    },
+  );
+  await addAccountWithHolding(
+    preview,
+    { name: 'Work pension', type: 'Pension' },
+    {
+      Name: 'Plan',
+      Value: '10,000',
+    },
+  );
+  await addAccountWithHolding(
+    preview,
+    { name: 'Everyday', type: 'Bank' },
+    {
+      Name: 'Balance',
+      Value: '2,450.75',
+    },
+  );
+  await addAccountWithHolding(
+    preview,
+    { name: 'Home', type: 'Property' },
+    {
+      Name: 'House',
+      Value: '300000',
+    },
+  );
+  await addAccountWithHolding(
+    preview,
+    { name: 'Mortgage', type: 'Loan' },
+    {
+      Name: 'Home loan',
+      'Amount owed': '200000',
+    },
+  );
   // 250 + 10,000 + 2,450.75 + 300,000 − 200,000
   await expect(page.getByLabel('Net worth $112,700.75')).toBeVisible();
 
@@ -85,11 +82,13 @@ test('a new user enters a household, updates it and reloads', async ({
   });
   await preview.restart();
 
-  // 300 + 10,500 + 3,000 + 305,000 − 199,200
-  await expect(page.getByLabel('Net worth $119,600.00')).toBeVisible();
+  await expectFigures(preview, {
+    // 300 + 10,500 + 3,000 + 305,000 − 199,200
+    netWorth: '$119,600.00',
+    // 50 + 500 + 5,000 on 310,250 paid in. Cash and loans have no gain.
+    gain: '+$5,550.00',
+    gainPercent: '+1.8%',
+  });
   // 119,600.00 − 112,700.75
   await expect(page.getByLabel(/\+\$6,899\.25.*since Jan 11/)).toBeVisible();
-  // 50 + 500 + 5,000 on 310,250 paid in. Cash and loans have no gain.
-  await expect(preview.getControl(/^Gain, /)).toContainText('+$5,550.00');
-  await expect(preview.getControl(/^Gain, /)).toContainText('+1.8%');
 });
