@@ -31,6 +31,7 @@ interface HoldingEditSheetProps<Input extends FieldValues, Output> {
   saveLabel?: string;
   savedMessage: string;
   isDestructive?: boolean;
+  deleteAction?: { label: string; onPress: () => void | Promise<void> };
   onClose: () => void;
 }
 
@@ -45,6 +46,7 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
   saveLabel = 'Save',
   savedMessage,
   isDestructive = false,
+  deleteAction,
   onClose,
 }: HoldingEditSheetProps<Input, Output>) {
   const services = useServices();
@@ -93,6 +95,7 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
       }>
       <FormProvider {...form}>{children}</FormProvider>
       {!isOutcomeFixed && outcome}
+      {deleteAction && <Button variant="destructiveText" {...deleteAction} />}
     </Sheet>
   );
 }

@@ -6,11 +6,7 @@ import {
   FormTextField,
 } from '../Field/formFields';
 import { SegmentedControl } from '../SegmentedControl/SegmentedControl';
-
-const DIRECTIONS = [
-  { value: 'in', label: 'Paid in' },
-  { value: 'out', label: 'Taken out' },
-] as const;
+import { CASH_FLOW_DIRECTIONS } from './editTexts';
 
 interface CashFlowValues {
   direction: 'in' | 'out';
@@ -40,7 +36,7 @@ export function CashFlowFields({
       {hasDirection && (
         <SegmentedControl
           label="Direction"
-          options={DIRECTIONS}
+          options={CASH_FLOW_DIRECTIONS}
           value={direction.value}
           onChange={direction.onChange}
         />

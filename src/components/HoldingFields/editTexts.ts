@@ -11,6 +11,11 @@ import {
 } from '../../domain/numbers/money';
 import type { Formatters } from '../../hooks/useFormatters';
 
+export const CASH_FLOW_DIRECTIONS = [
+  { value: 'in', label: 'Paid in' },
+  { value: 'out', label: 'Taken out' },
+] as const;
+
 /** `10 units`, `1 unit`, or `10 new units` with `adjective`. */
 export function describeUnitCount(
   { formatUnits }: Formatters,
@@ -65,7 +70,8 @@ export function describeLargeChange(
 ): string {
   const comparison =
     change === 'doubled' ? 'more than double' : 'less than half of';
-  return `That is ${comparison} the previous ${formatMoney(toCents(previous.value))}. Check it for a typo.`;
+  const subject = previous.units === null ? 'That' : 'Units × price';
+  return `${subject} is ${comparison} the previous ${formatMoney(toCents(previous.value))}. Check it for a typo.`;
 }
 
 export function describeReplacement(

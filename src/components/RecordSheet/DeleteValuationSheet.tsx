@@ -72,7 +72,7 @@ export function DeleteValuationSheet({
       {cashFlows.length > 0 && snapshot.kind === 'investment' && (
         <SuggestedSwitch
           name="deletesCashFlows"
-          title={`Delete that day’s ${cashFlows.length === 1 ? 'payment' : 'payments'} too`}
+          title="Delete that day’s money in or out too"
           subtitle={cashFlows
             .map(({ amount }) => formatSignedMoney(toCents(amount)))
             .join(' · ')}

@@ -17,7 +17,6 @@ import {
   useSchemaContext,
 } from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
-import { Button } from '../Button/Button';
 import { HoldingEditSheet } from '../HoldingEditSheet/HoldingEditSheet';
 import { CashFlowFields } from '../HoldingFields/CashFlowFields';
 
@@ -74,15 +73,14 @@ export function EditCashFlowSheet({
         ((household, context) => planCashFlowEdit(household, input, context))
       }
       savedMessage={`${recordName} saved`}
+      deleteAction={{
+        label: `Delete this ${recordName.toLowerCase()}`,
+        onPress: handleDelete,
+      }}
       onClose={onClose}>
       <CashFlowFields
         hasDirection={!cashFlow.isInitialContribution}
         amountHint="Changing or deleting this changes the gain, not the value."
-      />
-      <Button
-        label={`Delete this ${recordName.toLowerCase()}`}
-        variant="destructiveText"
-        onPress={handleDelete}
       />
     </HoldingEditSheet>
   );

@@ -15,7 +15,6 @@ import {
   useSchemaContext,
 } from '../../hooks/useHoldingEdit';
 import { useLiveForm } from '../../hooks/useLiveForm';
-import { Button } from '../Button/Button';
 import { FormDateField } from '../Field/formFields';
 import { HoldingEditSheet } from '../HoldingEditSheet/HoldingEditSheet';
 import {
@@ -81,12 +80,17 @@ export function EditValuationSheet({
         validFields.updatesLaterUnits,
       )}
       savedMessage="Value saved"
+      deleteAction={{ label: 'Delete this value', onPress: onDelete }}
       onClose={onClose}>
       <FormDateField
         control={form.control}
         name="date"
         label="Date"
-        hint={movesCashFlows ? 'That day’s payments move with it.' : undefined}
+        hint={
+          movesCashFlows
+            ? 'That day’s contributions and withdrawals move with it.'
+            : undefined
+        }
       />
       <MeasurementFields hasUnits={hasUnits} kind={snapshot.kind} />
       {trade && <TradeAmountField trade={trade} suggestion={tradeAmount} />}
@@ -99,11 +103,6 @@ export function EditValuationSheet({
         />
       )}
       {laterUnitsQuestion && <LaterUnitsField question={laterUnitsQuestion} />}
-      <Button
-        label="Delete this value"
-        variant="destructiveText"
-        onPress={onDelete}
-      />
     </HoldingEditSheet>
   );
 }

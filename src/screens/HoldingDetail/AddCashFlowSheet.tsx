@@ -41,7 +41,8 @@ export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
     date,
   );
   const asksAboutValue = mode === 'valued' && valuation?.date === date;
-  const price = values?.price ?? valuation?.price;
+  const { unitCount, price = valuation?.price } = validFields;
+  const trade = unitCount && price ? { unitCount, price } : undefined;
   const input: CashFlowInput | undefined = values && {
     holdingId,
     date,
@@ -50,10 +51,7 @@ export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
     changesValue:
       mode === 'valued' &&
       (asksAboutValue ? !values.isInValue : (values.changesValue ?? true)),
-    trade:
-      values.unitCount && price
-        ? { unitCount: values.unitCount, price }
-        : undefined,
+    trade,
   };
 
   function renderValueEffect() {
@@ -61,7 +59,9 @@ export function AddCashFlowSheet({ holdingId, onClose }: HoldingSheetProps) {
       return null;
     }
     if (mode === 'units') {
-      return <TradeFields valuation={valuation} isPaidIn={isPaidIn} />;
+      return (
+        <TradeFields valuation={valuation} isPaidIn={isPaidIn} trade={trade} />
+      );
     }
     return asksAboutValue ? (
       <ValueAnswerField valuation={valuation} isPaidIn={isPaidIn} />

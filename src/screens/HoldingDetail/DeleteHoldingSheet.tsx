@@ -18,7 +18,13 @@ export function DeleteHoldingSheet({
   const { holding, history, kind } = useHoldingSnapshot(holdingId);
   const counts = [formatCount(history.valuations.length, 'value')];
   if (kind === 'investment' && history.cashFlows.length > 0) {
-    counts.push(formatCount(history.cashFlows.length, 'payment'));
+    counts.push(
+      formatCount(
+        history.cashFlows.length,
+        'contribution or withdrawal',
+        'contributions or withdrawals',
+      ),
+    );
   }
 
   return (

@@ -5,8 +5,9 @@ import {
   SuggestedNumberField,
   SuggestedSwitch,
 } from '../../components/HoldingFields/suggestedFields';
+import type { CashFlowInput } from '../../domain/holdings/planCashFlow';
 import type { Valuation } from '../../domain/household/entities';
-import { toCents } from '../../domain/numbers/money';
+import { multiplyUnitsByPrice, toCents } from '../../domain/numbers/money';
 import { useFormatters } from '../../hooks/useFormatters';
 
 // The three ways to ask what a new cash flow does to the value.
@@ -21,12 +22,18 @@ function describeUnchangedValue(isPaidIn: boolean): string {
   return isPaidIn ? 'a fee' : 'a paid-out dividend or interest';
 }
 
-export function TradeFields({ valuation, isPaidIn }: ValueEffectProps) {
+interface TradeFieldsProps extends ValueEffectProps {
+  /** Undefined until both fields are valid. */
+  trade: CashFlowInput['trade'];
+}
+
+export function TradeFields({ valuation, isPaidIn, trade }: TradeFieldsProps) {
+  const { formatMoney } = useFormatters();
+  const hint = trade
+    ? `Units × price is ${formatMoney(multiplyUnitsByPrice(trade.unitCount, trade.price))}. All the units you hold take this price.`
+    : `Leave the units empty for ${describeUnchangedValue(isPaidIn)}.`;
   return (
-    <Field
-      label="Trade"
-      isLabelHidden
-      hint={`Leave the units empty for ${describeUnchangedValue(isPaidIn)}.`}>
+    <Field label="Trade" isLabelHidden hint={hint}>
       <Columns>
         <SuggestedNumberField
           name="unitCount"
@@ -58,11 +65,11 @@ export function ValueSwitchField({
 }
 
 export function ValueAnswerField({ valuation, isPaidIn }: ValueEffectProps) {
-  const { formatMoney } = useFormatters();
+  const { formatDate, formatMoney } = useFormatters();
   return (
     <SuggestedAnswer
       name="isInValue"
-      question={`Is this already in that day’s value of ${formatMoney(toCents(valuation.value))}?`}
+      question={`The value on ${formatDate(valuation.date)} is ${formatMoney(toCents(valuation.value))}. Is this amount already in it?`}
       yesLabel="Yes, keep the value"
       noLabel={
         isPaidIn ? 'No, add it to the value' : 'No, take it off the value'

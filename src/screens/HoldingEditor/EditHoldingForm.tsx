@@ -38,6 +38,7 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
   const [isChoosingAccount, setIsChoosingAccount] = useState(false);
   const accounts = getCompatibleAccounts(snapshot.household, accountId);
   const account = getById(accounts, form.watch('accountId'));
+  const hasCashSwitch = canBeCashBalance(account, mode);
   const edited = {
     ...snapshot.holding,
     isCashBalance: form.watch('isCashBalance'),
@@ -70,7 +71,7 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
         )
       }
       outcome={
-        edited.isCashBalance !== isCashBalance && (
+        hasCashSwitch && (
           <EditOutcome
             snapshot={{ ...snapshot, kind: getHoldingKind(edited, account) }}
             result={planHoldingEdit(snapshot.household, holdingId, edited)}
@@ -107,7 +108,7 @@ export function EditHoldingForm({ holdingId }: EditHoldingFormProps) {
         />
       )}
       <OwnerField />
-      {canBeCashBalance(account, mode) && <CashBalanceField />}
+      {hasCashSwitch && <CashBalanceField />}
     </HoldingFormLayout>
   );
 }

@@ -19,7 +19,7 @@ import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectHousehold } from '../../store/selectors';
 
-const RECORD_NAMES = { valuations: 'value', cashFlows: 'payment' };
+const RECORD_NAMES = { valuations: 'value', cashFlows: 'record' };
 
 /** Every valuation or every cash flow of one holding, newest first. */
 export function HoldingRecordsScreen({ route }: ScreenProps<'HoldingRecords'>) {

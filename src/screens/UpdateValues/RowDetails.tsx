@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import { AnswerField } from '../../components/HoldingFields/AnswerField';
 import {
+  CASH_FLOW_DIRECTIONS,
   describeLaterUnitsQuestion,
   describeTradeField,
 } from '../../components/HoldingFields/editTexts';
@@ -20,11 +21,6 @@ import { draftsChanged } from '../../store/bulkUpdate/bulkUpdateSlice';
 import { DraftNumberField } from './DraftNumberField';
 import { getValueNoun } from './rowTexts';
 import { styles } from './styles';
-
-const DIRECTIONS = [
-  { value: 'in', label: 'Paid in' },
-  { value: 'out', label: 'Taken out' },
-] as const;
 
 interface RowDetailsProps {
   figures: HoldingFigures;
@@ -114,7 +110,7 @@ export function RowDetails({
         <>
           <SegmentedControl
             label="Direction"
-            options={DIRECTIONS}
+            options={CASH_FLOW_DIRECTIONS}
             value={draft.isWithdrawal ? 'out' : 'in'}
             onChange={value => changeDraft({ isWithdrawal: value === 'out' })}
           />

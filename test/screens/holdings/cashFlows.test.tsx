@@ -147,3 +147,12 @@ test('Undo restores a deleted withdrawal', async () => {
 
   expect((await app.readTables()).cashFlows).toEqual(cashFlows);
 });
+
+test('shows what the typed units are worth at the price', async () => {
+  await openHolding({ valuations: { '2026-01-15': ['120', '112'] } });
+  await press('Add contribution/withdrawal');
+
+  await fillFields({ 'Units bought': '30' });
+
+  expect(screen.getByText(/^Units × price is \$3,360\.00/)).toBeOnTheScreen();
+});

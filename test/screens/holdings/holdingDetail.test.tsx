@@ -167,7 +167,9 @@ describe('deleting the holding', () => {
     await press('Delete holding');
 
     expect(
-      screen.getByText(/^This deletes its 2 values and 1 payment\./),
+      screen.getByText(
+        /^This deletes its 2 values and 1 contribution or withdrawal\./,
+      ),
     ).toBeOnTheScreen();
   });
 
