@@ -53,7 +53,7 @@ export function useSchemaContext(): SchemaContext {
 /**
  * Returns a function that saves a plan and resolves to whether it did. Forms
  * show their own refusals. The toast covers one that arose since the form
- * opened, such as after Undo of a reopening.
+ * opened, such as a date that a time zone change put after today.
  */
 export function useCommitPlan() {
   const dispatch = useAppDispatch();

@@ -144,6 +144,20 @@ test('refuses a future date', async () => {
   expect((await app.readTables()).valuations).toHaveLength(1);
 });
 
+test('refuses a date that a time zone change put after today', async () => {
+  const app = await openSheet(fund);
+  app.services.clock.setToday('2027-01-10');
+
+  await press('Save');
+
+  expect(
+    await screen.findByText('Choose today or an earlier date.', {
+      includeHiddenElements: true,
+    }),
+  ).toBeOnTheScreen();
+  expect((await app.readTables()).valuations).toHaveLength(1);
+});
+
 test('shows no minus sign after buying at two prices and selling at cost', async () => {
   await openHolding({ valuations: { '2026-01-15': ['1', '10'] } });
   await updateValue({ Date: '2026-02-15', Price: '11', Units: '3' });
