@@ -13,7 +13,7 @@ const LOAN = combinePatterns(
   /\b(prets?|emprunts?|dettes?|credit (immo\w*|auto|conso\w*))\b/,
   /\b(prestamos?|deudas?|mutuo|prestit[oi]|financiamento|emprestimo|dividas?)\b/,
   /hypothe|hipote|darlehen|kred[iy]t(?!anstalt)|schuld(en)?\b|lening\b/,
-  /(bo|bolig|bil|studie)lan\b|ローン|대출/,
+  /(bo|bolig|bil|studie)lan\b|laina\b|ローン|房贷|贷款|대출/,
 );
 const PENSION = combinePatterns(
   /\b(pensions?|retirement|40[13] ?\(?[kb]|ira|roth|sipp|rrsp|[ep]pf|nps)\b/,
@@ -24,7 +24,7 @@ const DEPOSIT = /\b(deposits?|cds?|gic|fd)\b|festgeld/;
 const BANK = combinePatterns(
   /\b(savings?|checking|chequing|current|everyday|cash|emergency|wallet|offset)\b/,
   /\b(livret|epargne|courant|corriente|corrente|nomina|ahorros?|poupanca)\b/,
-  /tagesgeld|giro|spar(konto|buch)|(betaal|spaar)rekening|預金|예금/,
+  /tagesgeld|giro|spar(konto|buch)|(betaal|spaar)rekening|預金|存款|예금/,
 );
 const BROKER = combinePatterns(
   /\b(broker\w*|funds?|etfs?|stocks?|shares?|bonds?|index|invest\w*|portfolio)\b/,

@@ -6,12 +6,12 @@ import { combinePatterns, toKeywordText } from './names';
 
 const NET_WORTH = combinePatterns(
   /^(total )?net ?(worth|assets|value)/,
-  /^(net|netto|(netto|gesamt)?vermogen|eigen vermogen|formue|formogenhet):?$/,
+  /^(net|nw|netto|(netto|gesamt)?vermogen|eigen vermogen|formue|formogenhet):?$/,
   /^(patrimoine|patrimonio)( (net|neto|netto|liquido))?:?$/,
   /^(valeur nette|wartosc netto|純資産|净资产|순자산):?$/,
 );
 const SUM =
-  /^((grand )?total|totaal|totale|totalt|sum|summe|summa|suma|gesamt|razem|合計|合计|합계)( ?\(.*\))?:?$/;
+  /^((grand )?total|totaal|totale|totalt|sum|summe|summa|suma|gesamt|razem|yhteensa|合計|合计|합계)( ?\(.*\))?:?$/;
 const SUBTOTAL = combinePatterns(
   /^((grand |sub ?-?|sous-)?totals?|sum|summe|summa|gesamt\S*|zwischensumme|totaal|totale|razem)\b/,
   /\b((sub ?-?)?totals?|gesamt):?$/,

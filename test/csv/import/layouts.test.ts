@@ -140,6 +140,18 @@ test('reads columns named "Shares" and "Cash" as holdings', async () => {
   expect(Object.keys(values)).toEqual(['Shares', 'Cash']);
 });
 
+test('does not take a column of mostly unreadable values for names', async () => {
+  const { values } = await importCsv(
+    joinLines(
+      'Date,Plan,Gold,Total',
+      '2026-01-31,40,7,47',
+      ...Array(2).fill('2026-02-28,50,about 8,'),
+    ),
+  );
+
+  expect(Object.keys(values)).toEqual(['Plan', 'Gold']);
+});
+
 test('names the only holding of a file after the file', async () => {
   const { values } = await importCsv('Date,Balance\n2026-01-31,10', {
     fileName: 'Work pension.csv',

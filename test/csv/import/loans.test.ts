@@ -35,6 +35,41 @@ test.each(['Debt', 'Long-term liabilities', 'Passifs'])(
   },
 );
 
+test('subtracts the rows beside a merged "Liabilities" cell', async () => {
+  const { summary } = await importCsv(
+    joinLines(
+      'Category,Item,Jan 2026',
+      'Liabilities,Honda,20',
+      ',College,10',
+      'Assets,House,100',
+    ),
+  );
+
+  expect(summary.total).toBe(70_00n);
+});
+
+test('subtracts the rows under a heading that holds their sum', async () => {
+  const { summary } = await importCsv(
+    joinLines(
+      ',Jan 2026,Feb 2026',
+      'House,100,100',
+      'Liabilities,33,30',
+      'Honda,22,20',
+      'College,11,10',
+    ),
+  );
+
+  expect(summary.total).toBe(70_00n);
+});
+
+test('does not take a loan for the heading of the rows below it', async () => {
+  const { summary } = await importCsv(
+    joinLines('Account,Jan 2026', 'Student loans,30', 'House,100'),
+  );
+
+  expect(summary.total).toBe(70_00n);
+});
+
 test('subtracts the columns under a "Liabilities" heading', async () => {
   const { summary } = await importCsv(
     joinLines(

@@ -1,10 +1,9 @@
-import { isAssetHeading, isLoanHeading } from '../accountTypeNames';
 import { isDateLike } from '../cells/dateCells';
 import { isBlankNumberCell, isNumberCell } from '../cells/numberCells';
-import { isTotalName } from '../derivedNames';
 import type { TableRow } from '../readTable';
 import { findFieldIndexes, getColumnName } from './headings';
 import { createKeyNumberer, hasExtraCells, type Layout } from './layout';
+import { createLoanSectionReader } from './loanSections';
 import {
   createFieldReader,
   readHolding,
@@ -50,7 +49,8 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
   let header = table.header;
   let dateFlags = header.cells.map(isDate);
   let numberKey = createKeyNumberer();
-  let isInLoanSection = false;
+  const categoryIndex = indexes.type ?? indexes.account;
+  let loanSections = createLoanSectionReader(categoryIndex);
 
   /** A sheet with a block per year repeats its header, with new dates. */
   function isRepeatedHeader({ cells }: TableRow): boolean {
@@ -70,7 +70,9 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       line: row.line,
       name,
     });
-    const type = isInLoanSection ? 'loan' : holding.account.type;
+    const type = loanSections.readValueRow(row, name)
+      ? 'loan'
+      : holding.account.type;
     const holdingRow = rowsByKey.get(key) ?? {
       name,
       isMoney: true,
@@ -86,16 +88,14 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       header = row;
       dateFlags = cells.map(isDate);
       numberKey = createKeyNumberer();
-      isInLoanSection = false;
+      loanSections = createLoanSectionReader(categoryIndex);
       return;
     }
     const isValueCell = (cell: string, index: number) =>
       dateFlags[index] && (/[\d#]/.test(cell) || isNumberCell(cell));
     if (!cells.some(isValueCell)) {
       // A row without values heads a section, or is a holding without values.
-      isInLoanSection =
-        cells.some(isLoanHeading) ||
-        (isInLoanSection && !cells.some(isAssetHeading));
+      loanSections.readHeadingRow(row);
       return;
     }
     const column = getHoldingRow(row);
@@ -106,7 +106,6 @@ export function createDatesAcrossLayout(table: DatesAcrossTable): Layout {
       });
       return;
     }
-    isInLoanSection &&= !isTotalName(column.name);
     cells.forEach((text, index) => {
       if (readIndexes.has(index) || isBlankNumberCell(text)) {
         return;

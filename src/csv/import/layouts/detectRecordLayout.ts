@@ -13,13 +13,15 @@ function listCells(rows: readonly TableRow[], index: number | undefined) {
     : rows.map(row => row.cells[index] ?? '').filter(cell => cell !== '');
 }
 
+function isAmount(cell: string): boolean {
+  return isNumberCell(cell) && !ACCOUNT_NUMBER.test(cell);
+}
+
 /** Tells a column of names from a column of values that is headed "Fund". */
 function isNameColumn(rows: readonly TableRow[], index: number | undefined) {
   const cells = listCells(rows, index);
   const names = cells.filter(
-    cell =>
-      ACCOUNT_NUMBER.test(cell) ||
-      !(isNumberCell(cell) || isBlankNumberCell(cell)),
+    cell => !isAmount(cell) && !isBlankNumberCell(cell),
   );
   return names.length > cells.length / 2;
 }
@@ -79,7 +81,11 @@ function detectWithHeader(
     listCells(rows, index).some(isNumberCell),
   );
   const hasRepeatedDates = new Set(dates).size < dates.length;
-  const holding = otherIndexes.find(index => isNameColumn(rows, index));
+  // Under an unknown heading, numbers among the text make it a value column.
+  const holding = otherIndexes.find(
+    index =>
+      isNameColumn(rows, index) && !listCells(rows, index).some(isAmount),
+  );
   if (hasRepeatedDates && holding !== undefined) {
     return createRecordLayout(header, { ...indexes, holding }, undefined);
   }
