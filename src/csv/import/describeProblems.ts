@@ -53,6 +53,10 @@ const FILE_PROBLEMS: Record<FileProblemCode, [string, string]> = {
     'The columns have no names',
     'Add a top row that names each column, such as Date, Pension, Savings.',
   ],
+  scaledAmounts: [
+    'Amounts are marked as thousands or millions',
+    'Kinworth reads amounts as they are written. Write them in full, remove that remark, and save the file again.',
+  ],
   noValues: [
     'No values found',
     'The file has dates, but no amounts under a column name.',

@@ -13,6 +13,7 @@ export type FileProblemCode =
   | 'unclosedQuote'
   | 'noDates'
   | 'noHeadings'
+  | 'scaledAmounts'
   | 'noValues';
 
 /** The whole file is refused. */

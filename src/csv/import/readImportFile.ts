@@ -21,6 +21,8 @@ const SAMPLE_ROW_COUNT = 60;
 
 const WORKBOOK_NAME = /\.(xls[xmb]?|ods|numbers|gsheet)$/i;
 const PICTURE_NAME = /\.(png|jpe?g|gif|heic|heif|webp|bmp|tiff?|pdf)$/i;
+const SCALE_REMARK =
+  /\bin (thousands|millions|lakhs|tausend)\b|[$£€]'?000s?\b|\('?000s?\)/i;
 
 /** A file whose layout is known. Its format questions may still be open. */
 export interface ImportFile {
@@ -80,6 +82,12 @@ async function detectLayout(rows: readonly TableRow[], fileName: string) {
     (await detectGridLayout(rows, sample));
   if (!layout) {
     throw new ImportFileError('noDates');
+  }
+  const remarkRow = sample
+    .filter(({ line }) => line <= layout.header.line)
+    .find(({ cells }) => cells.some(cell => SCALE_REMARK.test(cell)));
+  if (remarkRow) {
+    throw new ImportFileError('scaledAmounts', remarkRow.line);
   }
   return layout;
 }

@@ -70,3 +70,12 @@ test('refuses more than 300,000 values in fewer rows', async () => {
     code: 'tooManyValues',
   });
 });
+
+test.each(['Net worth in thousands', 'Net worth (£000s)'])(
+  'refuses the amounts of a file titled "%s"',
+  async title => {
+    await expect(
+      importCsv(`${title}\nDate,House\n2026-01-31,250`),
+    ).rejects.toMatchObject({ code: 'scaledAmounts', line: 1 });
+  },
+);
