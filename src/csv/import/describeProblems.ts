@@ -49,6 +49,14 @@ const FILE_PROBLEMS: Record<FileProblemCode, [string, string]> = {
     'No dates with values found',
     'Each value needs a name and a date, with the dates in one column or in the top row. Write dates with their year, such as 2026-12-31 or Dec 2026.',
   ],
+  missingYear: [
+    'The dates need a full year',
+    'A date such as “Jan 15” could be a day or a year. Write it as Jan 15, 2026 or Jan 2015, and save the file again.',
+  ],
+  taxYears: [
+    'The dates look like tax years',
+    'A year such as “2024/25” does not say when it ends. Write the date of each value, such as 2025-04-05, and save the file again.',
+  ],
   noHeadings: [
     'The columns have no names',
     'Add a top row that names each column, such as Date, Pension, Savings.',

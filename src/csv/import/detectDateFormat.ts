@@ -2,6 +2,7 @@ import { addMonths, type CalendarDate } from '../../domain/dates/calendarDate';
 import { forEachInSlices } from '../../services/forEachInSlices';
 import { DATE_ORDERS, parseDateCell, type DateOrder } from './cells/dateCells';
 import type { SourceRecord } from './layouts/source';
+import { refuseAmbiguousPeriods } from './refuseAmbiguousPeriods';
 
 /** A cell read in each order; null where that order gives no date. */
 type DateReadings = Record<DateOrder, CalendarDate | null>;
@@ -96,6 +97,7 @@ export async function detectDateFormat(
       readingsByText.set(dateText, readInEachOrder(dateText, today));
     }
   });
+  refuseAmbiguousPeriods([...readingsByText.keys()], today);
   // Regions that put the month first do not separate dates with points.
   const hasPoints = /^\d+\.\d+\./.test(records[0]?.dateText ?? '');
   const preferredOrder = hasPoints ? 'dayFirst' : getRegionOrder(localeTag);

@@ -12,6 +12,8 @@ export type FileProblemCode =
   | 'tooManyValues'
   | 'unclosedQuote'
   | 'noDates'
+  | 'missingYear'
+  | 'taxYears'
   | 'noHeadings'
   | 'scaledAmounts'
   | 'noValues';

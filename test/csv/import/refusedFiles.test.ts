@@ -16,6 +16,8 @@ test.each([
   ['notUtf8', 'a.csv', Buffer.from('\uFEFFDate,Fund', 'utf16le')],
   ['noDates', 'a.csv', 'Account,Value\nPension,100'],
   ['noDates', 'a.csv', 'Account,Jan,Feb\nPension,100,110'],
+  ['missingYear', 'a.csv', 'Date,Fund\nJan 15,100\nFeb 15,110'],
+  ['taxYears', 'a.csv', 'Date,Fund\n2010/11,100\n2011/12,110'],
   ['noHeadings', 'a.csv', '2026-01-31,100\n2026-02-28,110'],
   ['noValues', 'a.csv', 'Date,Holding,Value\n2026-01-31,Fund,'],
 ])('refuses as %s: %s, case %#', async (code, fileName, content) => {
