@@ -24,7 +24,6 @@ export function Chip({
   accessibilityLabel = label,
 }: ChipProps) {
   const styles = useStyles();
-  const hasCheckMark = isSelected && role === 'checkbox';
   return (
     <Touchable
       role={role}
@@ -32,7 +31,7 @@ export function Chip({
       aria-label={accessibilityLabel}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}>
-      {hasCheckMark ? (
+      {isSelected ? (
         <Icon name="check" size={11} color="onPrimary" />
       ) : (
         dotColor !== undefined && <ColorDot color={dotColor} />

@@ -6,8 +6,6 @@ import { VERSION_1 } from './version1';
 /** Append only: the entry at index `n` upgrades version `n` to `n + 1`. */
 const MIGRATIONS = [VERSION_1];
 
-export const SCHEMA_VERSION = MIGRATIONS.length;
-
 export class NewerSchemaError extends Error {
   constructor(storedVersion: number, supportedVersion: number) {
     super(
