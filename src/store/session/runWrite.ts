@@ -3,7 +3,7 @@ import type { AppThunk } from '../types';
 import { writeFailed, writeFailureAnswered } from './sessionSlice';
 
 /** Shows the storage error, and resolves to whether the user chose Retry. */
-export function askToRetryWrite(): AppThunk<Promise<boolean>> {
+function askToRetryWrite(): AppThunk<Promise<boolean>> {
   return (dispatch, _, { startListening }) =>
     new Promise(resolve => {
       startListening({
