@@ -55,6 +55,7 @@ export async function writeChangeSet(
   { saved = {}, deleted = {} }: ChangeSet,
   onProgress?: (fraction: number) => void,
 ): Promise<void> {
+  const canExchangeDates = (saved.valuations?.length ?? 0) > 1;
   const batches = [
     ...splitIntoBatches(deleteRows, deleted, [
       'valuations',
@@ -63,7 +64,11 @@ export async function writeChangeSet(
     ]),
     // A saved valuation can take the date that another saved one leaves, and
     // SQLite checks UNIQUE (holdingId, date) after each row.
-    ...splitIntoBatches(deleteRows, saved, ['valuations']),
+    ...splitIntoBatches(
+      deleteRows,
+      saved,
+      canExchangeDates ? ['valuations'] : [],
+    ),
     ...splitIntoBatches(upsertRows, saved, TABLE_NAMES),
     // Referenced rows go last, after the saved rows have stopped using them.
     ...splitIntoBatches(deleteRows, deleted, [

@@ -33,6 +33,7 @@ import { toastDismissed } from '../store/toast/toastSlice';
 import type { RootState } from '../store/types';
 import { useTheme } from '../styles/useTheme';
 import type { RouteParams } from './routes';
+import { ScreenStoreProvider } from './ScreenStoreProvider';
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
@@ -65,7 +66,7 @@ function selectEntryRoute(state: RootState) {
   return selectSettings(state).startedAt === null ? 'FirstRun' : 'Dashboard';
 }
 
-export const RootNavigator = memo(function RootNavigator() {
+function RootNavigatorContent() {
   const dispatch = useAppDispatch();
   const { scheme, colors } = useTheme();
   const entryRoute = useAppSelector(selectEntryRoute);
@@ -90,6 +91,11 @@ export const RootNavigator = memo(function RootNavigator() {
       }}
       onStateChange={handleStateChange}>
       <Stack.Navigator
+        screenLayout={({ route, children }) => (
+          <ScreenStoreProvider routeKey={route.key}>
+            {children}
+          </ScreenStoreProvider>
+        )}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         {entryRoute === 'OpenFailure' && (
           <Stack.Screen name="OpenFailure" component={OpenFailureScreen} />
@@ -102,4 +108,6 @@ export const RootNavigator = memo(function RootNavigator() {
       </Stack.Navigator>
     </NavigationContainer>
   );
-});
+}
+
+export const RootNavigator = memo(RootNavigatorContent);

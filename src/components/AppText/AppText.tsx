@@ -1,4 +1,4 @@
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { ThemeColor } from '../../styles/theme';
 import {
   MAX_FONT_SCALE,
@@ -25,11 +25,14 @@ export function AppText({
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
+        styles.text,
         TYPOGRAPHY[variant],
-        { color: colors[color], textAlign: align, minWidth: 0 },
+        { color: colors[color], textAlign: align },
         style,
       ]}
       {...textProps}
     />
   );
 }
+
+const styles = StyleSheet.create({ text: { minWidth: 0 } });

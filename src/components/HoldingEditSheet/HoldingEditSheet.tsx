@@ -72,9 +72,11 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
     if (!plan || !result || isRefused) {
       return;
     }
-    if (await commitPlan(plan, { message: savedMessage, canUndo: true })) {
-      onClose();
-    }
+    await commitPlan(plan, {
+      message: savedMessage,
+      canUndo: true,
+      onCommitted: onClose,
+    });
   });
 
   return (

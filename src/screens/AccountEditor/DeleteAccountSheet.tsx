@@ -12,12 +12,12 @@ import {
   formatList,
 } from '../../domain/formatting/textFormatters';
 import { planAccountClosure } from '../../domain/holdings/planClosure';
-import { isRefusal, requireChangeSet } from '../../domain/holdings/refusal';
+import { isRefusal, type HoldingPlan } from '../../domain/holdings/refusal';
 import type { Account, SavedView } from '../../domain/household/entities';
+import { useCommitPlan } from '../../hooks/useHoldingEdit';
 import { useServices } from '../../hooks/useServices';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import { createEditContext } from '../../store/createEditContext';
-import { commitEdit, type EditPlan } from '../../store/household/commitEdit';
 import { selectHousehold } from '../../store/selectors';
 
 function describeRecords(summary: AccountDeletionSummary): string {
@@ -55,7 +55,7 @@ export function DeleteAccountSheet({
   onSaved,
   onClose,
 }: DeleteAccountSheetProps) {
-  const dispatch = useAppDispatch();
+  const commitPlan = useCommitPlan();
   const services = useServices();
   const household = useAppSelector(selectHousehold);
   // Calculated once, because the sheet is still visible after the deletion.
@@ -70,16 +70,15 @@ export function DeleteAccountSheet({
       ),
   );
 
-  async function saveEdit(plan: EditPlan, message: string) {
-    if (await dispatch(commitEdit(plan, { message, canUndo: true }))) {
+  async function saveEdit(plan: HoldingPlan, message: string) {
+    if (await commitPlan(plan, { message, canUndo: true })) {
       onSaved();
     }
   }
 
   function handleCloseHoldings() {
     return saveEdit(
-      (current, context) =>
-        requireChangeSet(planAccountClosure(current, account.id, context)),
+      (current, context) => planAccountClosure(current, account.id, context),
       `${formatCount(summary.openHoldingCount, 'holding')} closed`,
     );
   }

@@ -34,6 +34,11 @@ export interface CommitOptions {
    */
   isDestructive?: boolean;
   onProgress?: (fraction: number) => void;
+  /**
+   * Runs together with the store update, so that closing a sheet and showing
+   * its result take one render. Not called for an empty change set.
+   */
+  onCommitted?: () => void;
 }
 
 /**
@@ -47,6 +52,7 @@ export function commitEdit(
     canUndo = false,
     isDestructive = false,
     onProgress,
+    onCommitted,
   }: CommitOptions = {},
 ): AppThunk<Promise<boolean>> {
   return (dispatch, getState, { services }) =>
@@ -70,6 +76,7 @@ export function commitEdit(
         });
 
         dispatch(changesCommitted({ changes, settings }));
+        onCommitted?.();
         if (message) {
           const undo = canUndo
             ? {
