@@ -91,10 +91,8 @@ function RootNavigatorContent() {
       }}
       onStateChange={handleStateChange}>
       <Stack.Navigator
-        screenLayout={({ route, children }) => (
-          <ScreenStoreProvider routeKey={route.key}>
-            {children}
-          </ScreenStoreProvider>
+        screenLayout={({ children }) => (
+          <ScreenStoreProvider>{children}</ScreenStoreProvider>
         )}
         screenOptions={{ headerShown: false, freezeOnBlur: true }}>
         {entryRoute === 'OpenFailure' && (

@@ -1,52 +1,44 @@
-import { useNavigationState } from '@react-navigation/native';
-import type { Store } from '@reduxjs/toolkit';
-import { useLayoutEffect, useState, type ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, type PropsWithChildren } from 'react';
 import { Provider, useStore } from 'react-redux';
 
-/** Wraps `store` so that notifications can be held back and sent later. */
-function createPausableStore(store: Store) {
-  const listeners = new Set<() => void>();
-  let isPaused = false;
-
-  return {
-    ...store,
-    subscribe(listener: () => void) {
-      listeners.add(listener);
-      const unsubscribe = store.subscribe(() => !isPaused && listener());
-      return () => {
-        listeners.delete(listener);
-        unsubscribe();
-      };
-    },
-    setIsPaused(shouldPause: boolean) {
-      isPaused = shouldPause;
-      if (!isPaused) {
-        listeners.forEach(listener => listener());
-      }
-    },
-  };
-}
-
-interface ScreenStoreProviderProps {
-  routeKey: string;
-  children: ReactNode;
-}
+/** Shorter than the time it takes to start a back swipe after a save. */
+const COVERED_SCREEN_DELAY_MS = 300;
 
 /**
- * Keeps a save from recomputing the figures of screens that are out of sight.
- * The screen under the top one stays current, because a back swipe reveals it.
+ * Notifies a covered screen of store changes after a delay, or when it gains
+ * focus, so that its figures are not recomputed while a save is being shown.
  */
-export function ScreenStoreProvider({
-  routeKey,
-  children,
-}: ScreenStoreProviderProps) {
+export function ScreenStoreProvider({ children }: PropsWithChildren) {
   const appStore = useStore();
-  const [store] = useState(() => createPausableStore(appStore));
-  const isOutOfSight = useNavigationState(({ routes }) =>
-    routes.slice(0, -2).some(route => route.key === routeKey),
-  );
+  const navigation = useNavigation();
 
-  useLayoutEffect(() => store.setIsPaused(isOutOfSight), [store, isOutOfSight]);
+  const screenStore = useMemo(() => {
+    function subscribe(listener: () => void) {
+      let timer: ReturnType<typeof setTimeout> | undefined;
 
-  return <Provider store={store}>{children}</Provider>;
+      function handleChange() {
+        clearTimeout(timer);
+        if (navigation.isFocused()) {
+          listener();
+        } else {
+          timer = setTimeout(listener, COVERED_SCREEN_DELAY_MS);
+        }
+      }
+
+      const unsubscribeFromStore = appStore.subscribe(handleChange);
+      const unsubscribeFromFocus = navigation.addListener(
+        'focus',
+        handleChange,
+      );
+      return () => {
+        clearTimeout(timer);
+        unsubscribeFromStore();
+        unsubscribeFromFocus();
+      };
+    }
+    return { ...appStore, subscribe };
+  }, [appStore, navigation]);
+
+  return <Provider store={screenStore}>{children}</Provider>;
 }
