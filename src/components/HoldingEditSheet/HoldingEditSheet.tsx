@@ -52,7 +52,7 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
   const services = useServices();
   const commitPlan = useCommitPlan();
   const { height, fontScale } = useWindowDimensions();
-  const { isDirty, isSubmitting } = form.formState;
+  const { isDirty } = form.formState;
   const result = hasUnansweredQuestion
     ? undefined
     : plan?.(snapshot.household, createEditContext(services));
@@ -83,7 +83,6 @@ export function HoldingEditSheet<Input extends FieldValues, Output>({
     <Sheet
       title={title}
       isDirty={isDirty && !isDestructive}
-      isBusy={isSubmitting}
       onClose={onClose}
       footer={
         <>
