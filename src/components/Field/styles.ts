@@ -38,7 +38,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     fontSize: TYPOGRAPHY.input.fontSize,
     color: colors.text,
   },
-  compactInput: { paddingVertical: SPACING.sm },
+  compactInput: { minHeight: SIZE.touchTarget, paddingVertical: SPACING.sm },
   multilineInput: { minHeight: 92, textAlignVertical: 'top' },
   pickerButton: {
     flex: 1,
