@@ -22,12 +22,10 @@ export function ViewPager({ routeParams }: ViewPagerProps) {
     routeParams,
   );
 
-  // Sliding to a distant page would compute every page on the way.
+  // A slide would compute every page on the way, and the carousel ignores a
+  // request for the page that a slide has not yet left.
   function handleTabPress(index: number) {
-    carouselRef.current?.scrollTo({
-      index,
-      animated: Math.abs(index - selectedIndex) === 1,
-    });
+    carouselRef.current?.scrollTo({ index, animated: false });
   }
 
   return (
