@@ -1,3 +1,4 @@
+import { MAIN_DATABASE_FILE_NAME } from '../../src/database/fileNames';
 import type { CalendarDate } from '../../src/domain/dates/calendarDate';
 import { changeToday } from './changeToday';
 import { applyConditions, type Conditions } from './conditions';
@@ -28,6 +29,9 @@ export async function startDevice(): Promise<PreviewServices> {
     services.clock.setToday(today);
   }
   restoreDeviceState(services);
+  // expo-sqlite creates its pool of files on first use, and never completes a
+  // pool that a reload interrupted. The panel reloads, so it has to wait.
+  await services.databases.exists(MAIN_DATABASE_FILE_NAME);
   await runRequestedInstallation(services);
   applyConditions(services);
 
